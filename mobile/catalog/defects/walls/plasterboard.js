@@ -1,0 +1,74 @@
+import { FINISHED_ONLY, INDOOR_ROOMS, PLASTERED_LEVELS, PLUMBED_ROOMS } from "../../scopes.js";
+
+export const PLASTERBOARD = {
+  id: "plasterboard",
+  name: { en: "Plasterboard", ru: "Гипсокартон" },
+  finishLevels: PLASTERED_LEVELS,
+  roomTypes: INDOOR_ROOMS,
+  synonyms: { en: "drywall, dry lining, stud, partition", ru: "ГКЛ, перегородка, обшивка" },
+  defects: [
+    {
+      id: "walls.nail_pops",
+      text: { en: "Nail or screw pops", ru: "Проступают шляпки саморезов" },
+      severity: "minor",
+      synonyms: { en: "popped fixings, screw heads showing", ru: "крепёж, шурупы торчат" },
+    },
+    {
+      id: "walls.board_joint",
+      text: {
+        en: "Plasterboard joint shows or is cracked",
+        ru: "Виден или треснул стык гипсокартона",
+      },
+      severity: "minor",
+      unit: "mm",
+      normIds: ["uk.board_joint"],
+      synonyms: { en: "visible seam, ridge, line", ru: "шов между листами, трещина" },
+    },
+    {
+      id: "walls.joint_tape",
+      text: { en: "Joint tape showing or lifting", ru: "Армирующая лента видна или отходит" },
+      severity: "minor",
+      normIds: ["uk.joint_tape"],
+      synonyms: { en: "scrim, peeling, bubbling, poor taping", ru: "серпянка, отслоение" },
+    },
+    {
+      id: "walls.partition_loose",
+      text: {
+        en: "Partition or lining moves when pushed",
+        ru: "Перегородка шатается или прогибается",
+      },
+      severity: "major",
+      synonyms: {
+        en: "wobbly wall, flexes, loose board, flimsy, creaks, rattles",
+        ru: "зыбкая стена, не закреплена, играет",
+      },
+    },
+    {
+      id: "walls.boxing",
+      text: {
+        en: "Pipe boxing unfinished or out of square",
+        ru: "Короб не закончен или собран криво",
+      },
+      severity: "minor",
+      normIds: ["uk.wall_corners"],
+      synonyms: {
+        en: "boxing in, casing, bulkhead, pipes not boxed",
+        ru: "зашивка стояка, сантехнический короб, шахта, ниша",
+      },
+    },
+    {
+      id: "walls.access_panel",
+      text: {
+        en: "Access panel missing or badly fitted",
+        ru: "Ревизионный люк отсутствует или заедает",
+      },
+      severity: "minor",
+      finishLevels: FINISHED_ONLY,
+      roomTypes: PLUMBED_ROOMS,
+      synonyms: {
+        en: "inspection hatch, cover, won't open, loose",
+        ru: "сантехнический лючок, не открывается, не закрывается, перекошен",
+      },
+    },
+  ],
+};
