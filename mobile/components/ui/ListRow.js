@@ -1,0 +1,79 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, sizes, spacing } from "../../styles/tokens";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+/** A row of a ListCard or a sheet. It is a button when `onPress` is given. */
+export default function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  strong = false,
+  destructive = false,
+  onPress,
+  chevron = Boolean(onPress),
+  style,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+  const buttonProps = onPress && {
+    onPress,
+    "aria-label": [title, subtitle, value].filter(Boolean).join(", "),
+  };
+  return (
+    <Container style={[styles.row, style]} {...buttonProps} {...containerProps}>
+      {icon && <Icon name={icon} color={destructive ? colors.dangerIcon : colors.textMuted} />}
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText
+            variant={strong ? "bodyStrong" : "body"}
+            color={destructive ? colors.danger : colors.text}
+          >
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" muted>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value) && (
+          <AppText variant="secondary" muted numberOfLines={1}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {chevron && (
+        <Icon name="chevron-forward" color={colors.iconInactive} style={styles.chevron} />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+  titles: { maxWidth: "100%" },
+  chevron: { marginLeft: -spacing.xs, marginRight: -spacing.sm },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, shadows, sizes, spacing } from "../../styles/tokens";
+import AppText from "./AppText";
+import Icon from "./Icon";
+
+const APPEARANCES = {
+  normal: { icon: "information-circle", backgroundColor: colors.text },
+  success: { icon: "checkmark-circle", backgroundColor: colors.successFill },
+  danger: { icon: "alert-circle", backgroundColor: colors.danger },
+};
+
+export default function Toast({ message, type = "normal" }) {
+  const { icon, backgroundColor } = APPEARANCES[type];
+  return (
+    <View style={[styles.toast, { backgroundColor }]}>
+      <Icon name={icon} color={colors.white} />
+      <AppText role="alert" variant="secondaryMedium" color={colors.white} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...shadows.toast,
+    pointerEvents: "none",
+    maxWidth: sizes.maxContentWidth,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
+  message: { flexShrink: 1 },
+});
