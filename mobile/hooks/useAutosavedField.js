@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+
+import { COLLECTIONS } from "../database/collections";
+import { updateRecord } from "../database/records";
+import { formatDecimal } from "../utils/numbers";
+import { useDatabase } from "./useDatabase";
+import { useDiscardGuard } from "./useDiscardGuard";
+import { useToast } from "./useToast";
+
+const SAVE_DELAY_MS = 300;
+
+/**
+ * Binds a TextField to a text or number field of `record` and returns its props. Valid text is
+ * saved after a pause in typing, on blur, on unmount and when the app leaves the foreground. Text
+ * that cannot be saved stays in the field with its error, and leaving the page asks first.
+ *
+ * `extraChanges` are saved together with the field.
+ */
+export function useAutosavedField(collectionName, record, fieldName, extraChanges = {}) {
+  const { t, i18n } = useTranslation("errors");
+  const database = useDatabase();
+  const { showError } = useToast();
+  const storedValue = record[fieldName];
+
+  // `draft` is { text, value, errorCode, isSaved }, or null while the stored value is shown.
+  const [draft, setDraft] = useState(null);
+  const unsavedDraftRef = useRef(null);
+  const seenValueRef = useRef(storedValue);
+
+  const [previousStoredValue, setPreviousStoredValue] = useState(storedValue);
+  if (storedValue !== previousStoredValue) {
+    setPreviousStoredValue(storedValue);
+    if (draft?.isSaved && draft.value !== storedValue) setDraft(null);
+  }
+
+  async function saveDraft() {
+    const savingDraft = unsavedDraftRef.current;
+    if (savingDraft === null) return;
+    const seenValue = seenValueRef.current;
+    const changes = { ...extraChanges, [fieldName]: savingDraft.value };
+    const updateDraft = (values) =>
+      setDraft((current) => (current === savingDraft ? { ...current, ...values } : current));
+
+    unsavedDraftRef.current = null;
+    seenValueRef.current = savingDraft.value;
+    try {
+      await updateRecord(database, collectionName, record.id, changes, { [fieldName]: seenValue });
+      updateDraft({ isSaved: true });
+    } catch (error) {
+      seenValueRef.current = seenValue;
+      updateDraft({ errorCode: error.code ?? "unexpected" });
+      showError(error);
+    }
+  }
+
+  function handleChangeText(text) {
+    if (draft === null) seenValueRef.current = storedValue;
+    const { data, error } = COLLECTIONS[collectionName].schema.shape[fieldName].safeParse(text);
+    const nextDraft = { text, value: data, errorCode: error?.issues[0].message, isSaved: false };
+    unsavedDraftRef.current = error ? null : nextDraft;
+    setDraft(nextDraft);
+  }
+
+  function handleBlur() {
+    // Queues the text again if its last save failed.
+    if (draft?.errorCode) handleChangeText(draft.text);
+    saveDraft();
+  }
+
+  const flushDraft = useEffectEvent(saveDraft);
+
+  useEffect(() => {
+    if (unsavedDraftRef.current === null) return undefined;
+    const timeoutId = setTimeout(() => flushDraft(), SAVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [draft]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => flushDraft());
+    return () => {
+      subscription.remove();
+      flushDraft();
+    };
+  }, []);
+
+  useDiscardGuard(Boolean(draft?.errorCode));
+
+  const storedText =
+    typeof storedValue === "string" ? storedValue : formatDecimal(storedValue, i18n.language);
+  return {
+    value: draft?.text ?? storedText,
+    error: draft?.errorCode && t([draft.errorCode, "unexpected"]),
+    onChangeText: handleChangeText,
+    onBlur: handleBlur,
+  };
+}
