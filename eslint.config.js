@@ -24,12 +24,12 @@ const NATIVE_LIBRARY_IMPORTS = [
   },
 ];
 const DATABASE_IMPORTS = {
-  regex: "/database/",
-  message: "Pages and components reach the database through hooks/.",
+  regex: "/(database|media)/",
+  message: "Pages and components reach the database and stored files through hooks/.",
 };
 const IMPURE_IMPORTS = {
   regex:
-    "^(react|@react|expo|@expo|axios|i18next)|/(api|components|context|database|device|hooks|navigation|pages|sync)/",
+    "^(react|@react|expo|@expo|axios|i18next)|/(api|components|context|database|device|hooks|media|navigation|pages|sync)/",
   message: "domain/ must not depend on React, the database or the network.",
 };
 const APP_IMPORTS = [DEV_IMPORTS, FONT_INDEX_IMPORTS, ...NATIVE_LIBRARY_IMPORTS];
