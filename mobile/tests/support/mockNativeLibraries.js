@@ -18,8 +18,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
 }));
 
-// The list and zoom libraries pass Reanimated the dependency arrays that it needs only on the web.
+// Printed on every render by the list and zoom libraries, and on import by the toast library.
+const LIBRARY_WARNINGS =
+  /Dependencies should only be used on the web|SafeAreaView has been deprecated/;
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!/Dependencies should only be used on the web/.test(message)) logWarning(message, ...details);
+  if (!LIBRARY_WARNINGS.test(message)) logWarning(message, ...details);
 };

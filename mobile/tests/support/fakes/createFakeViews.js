@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useImperativeHandle } from "react";
+import { TextInput, View } from "react-native";
+
+function useMountCallback(callback) {
+  const handleMount = useEffectEvent(callback);
+  useEffect(() => {
+    handleMount();
+  }, []);
+}
+
+function DatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
+
+function HtmlPreview({ onLoad, ...props }) {
+  useMountCallback(() => onLoad?.());
+  return <View testID="html-preview" {...props} />;
+}
+
+/** Each native view becomes a View with a test id and the props that the app gave it. */
+export function createFakeViews(device) {
+  function useCameraStart({ onReady, onError }) {
+    useMountCallback(() => (device.cameraError ? onError?.(device.cameraError) : onReady?.()));
+  }
+
+  function PhotoView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ takePhoto: async () => device.createCapture() }));
+    useCameraStart(props);
+    return <View testID="photo-view" {...props} />;
+  }
+
+  function QrScannerView(props) {
+    useCameraStart(props);
+    return <View testID="qr-scanner-view" {...props} />;
+  }
+
+  return {
+    camera: { ...device.services.camera, PhotoView, QrScannerView },
+    DatePicker,
+    HtmlPreview,
+    SheetTextInput: TextInput,
+  };
+}
