@@ -17,7 +17,7 @@ function joinTranslations(...translations) {
 // A document holds both languages, so a query in either finds the entry.
 function listDocuments() {
   return CATEGORIES.flatMap((category) =>
-    (GROUPS_BY_CATEGORY[category.id] ?? []).flatMap((group) =>
+    GROUPS_BY_CATEGORY[category.id].flatMap((group) =>
       group.defects.map((defect, indexInGroup) => ({
         id: defect.id,
         text: joinTranslations(defect.text),
