@@ -1,8 +1,59 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import LanguageRow from "../components/Settings/LanguageRow";
+import SignerNameSheet from "../components/Settings/SignerNameSheet";
+import AppText from "../components/ui/AppText";
+import ListCard from "../components/ui/ListCard";
+import ListRow from "../components/ui/ListRow";
 import Screen from "../components/ui/Screen";
+import Section from "../components/ui/Section";
+import { useSavedDefectCount, useSettings } from "../hooks/useSettings";
+import { version } from "../package.json";
 
-export default function SettingsPage() {
-  const { t } = useTranslation();
-  return <Screen tab title={t("tabs.settings")} />;
+export default function SettingsPage({ navigation }) {
+  const { t } = useTranslation("settings");
+  const { signerName } = useSettings();
+  const savedDefectCount = useSavedDefectCount();
+  const [isSignerSheetOpen, setIsSignerSheetOpen] = useState(false);
+
+  return (
+    <Screen tab title={t("common:tabs.settings")}>
+      <Section title={t("sections.documents")}>
+        <ListCard>
+          <ListRow
+            icon="pencil-outline"
+            title={t("signer.title")}
+            value={signerName || t("common:notSet")}
+            onPress={() => setIsSignerSheetOpen(true)}
+          />
+          <ListRow
+            icon="business-outline"
+            title={t("company")}
+            onPress={() => navigation.navigate("CompanyProfile")}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t("sections.phone")}>
+        <ListCard>
+          <LanguageRow />
+          <ListRow
+            icon="bookmark-outline"
+            title={t("myDefects")}
+            value={savedDefectCount?.toString()}
+            onPress={() => navigation.navigate("MyDefects")}
+          />
+          <ListRow
+            icon="book-outline"
+            title={t("guide.title")}
+            onPress={() => navigation.navigate("Guide")}
+          />
+        </ListCard>
+      </Section>
+      <AppText variant="caption" muted align="center">
+        {t("version", { version })}
+      </AppText>
+      {isSignerSheetOpen && <SignerNameSheet onClose={() => setIsSignerSheetOpen(false)} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { ru } from "date-fns/locale/ru";
@@ -7,6 +8,7 @@ import { parseISO } from "date-fns/parseISO";
 // A "timestamp" is an ISO 8601 string with a zone, displayed in the phone's time zone.
 
 const LOCALES = { en: enGB, ru };
+const RELATIVE_DAYS = { "-1": "yesterday", 0: "today", 1: "tomorrow" };
 
 export function toLocalDate(date) {
   return format(date, "yyyy-MM-dd");
@@ -34,4 +36,9 @@ export function formatDateTime(timestamp, language) {
 
 export function formatTime(timestamp) {
   return format(parseISO(timestamp), "HH:mm");
+}
+
+/** Returns "yesterday", "today", "tomorrow" or "other" for a local date or a timestamp. */
+export function getRelativeDay(isoText, now = new Date()) {
+  return RELATIVE_DAYS[differenceInCalendarDays(parseISO(isoText), now)] ?? "other";
 }

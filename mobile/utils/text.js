@@ -5,6 +5,10 @@ export function countCodePoints(text) {
   return Array.from(text).length;
 }
 
+export function truncateCodePoints(text, maxLength) {
+  return Array.from(text).slice(0, maxLength).join("");
+}
+
 /** Trims `text` and removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 export function cleanText(text) {
   return text.replace(UNSTORABLE_CHARACTERS, "").trim();

@@ -5,12 +5,16 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** A row of a ListCard or a sheet. It is a button when `onPress` is given. */
+/**
+ * A row of a ListCard or a sheet. It is a button when `onPress` is given. `value` and `badge` wrap
+ * below the title when they do not fit beside it; `trailing` does not.
+ */
 export default function ListRow({
   title,
   subtitle,
   value,
   icon,
+  badge,
   leading,
   trailing,
   strong = false,
@@ -43,6 +47,7 @@ export default function ListRow({
             </AppText>
           )}
         </View>
+        {badge}
         {Boolean(value) && (
           <AppText variant="secondary" muted numberOfLines={1}>
             {value}
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
+    rowGap: spacing.xxs,
   },
   titles: { maxWidth: "100%" },
   chevron: { marginLeft: -spacing.xs, marginRight: -spacing.sm },
