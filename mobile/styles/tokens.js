@@ -53,6 +53,13 @@ export const tones = {
   critical: { text: colors.danger, background: colors.dangerTint, fill: colors.dangerIcon },
 };
 
+export const markupColors = {
+  red: "#F52A2A",
+  yellow: "#FFD60A",
+  blue: "#2F80FF",
+  white: "#FFFFFF",
+};
+
 export const fonts = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",

@@ -15,7 +15,8 @@ import Button from "./Button";
 /**
  * The backdrop, header and scrolling content of a Sheet. The close button, the backdrop, a swipe down
  * and Android's back button call `onClose`; with `hasUnsavedChanges` they ask first. A caller whose
- * `onClose` may leave the sheet open passes `swipeToClose={false}`.
+ * `onClose` may leave the sheet open passes `swipeToClose={false}`. `onCancel`, if given, replaces
+ * the close button's handler.
  */
 export default function SheetPanel({
   title,
@@ -26,6 +27,7 @@ export default function SheetPanel({
   swipeToClose = true,
   padded = true,
   onClose,
+  onCancel,
   children,
 }) {
   const { t } = useTranslation();
@@ -79,7 +81,7 @@ export default function SheetPanel({
               <Button
                 variant="text"
                 label={closeLabel ?? t("actions.cancel")}
-                onPress={handleClose}
+                onPress={onCancel ?? handleClose}
                 style={styles.closeButton}
               />
             )}
