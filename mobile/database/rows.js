@@ -8,6 +8,7 @@ const BOOLEAN_COLUMNS = new Set([
   "dirty",
   "done",
   "isDraft",
+  "isRetained",
   "limitExclusive",
   "readOnly",
   "referenceEdited",
@@ -65,6 +66,10 @@ export async function selectRows(database, tableName, condition, parameters) {
 export async function selectRow(database, tableName, condition, parameters) {
   const [row = null] = await selectRows(database, tableName, `${condition} LIMIT 1`, parameters);
   return row;
+}
+
+export function selectRowsByIds(database, tableName, ids) {
+  return selectRows(database, tableName, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** Inserts `rows`, which all have the same keys. A stored row keeps its other columns. */

@@ -26,6 +26,7 @@ function defineFileTable(tableName, columns) {
   const fileColumns = `
     remotePath TEXT, -- the API path of the file; null while the server lacks it
     uploadState TEXT NOT NULL DEFAULT 'pending',
+    isRetained INTEGER NOT NULL DEFAULT 0, -- deleted on another phone before this one uploaded it
     ${columns}`;
   return `
     ${defineSyncedTable(tableName, fileColumns)}
@@ -214,7 +215,8 @@ export const INITIAL_SCHEMA = [
     ownerId TEXT PRIMARY KEY NOT NULL,
     cursor TEXT,
     pendingBatch TEXT,
-    lastSyncedAt TEXT
+    lastSyncedAt TEXT,
+    unsentSignerName TEXT -- kept here while the account is signed out
   );`,
   "CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);",
   `CREATE TABLE pendingCaptures (
