@@ -125,6 +125,7 @@ export const visitResultSchema = z.object({
   defectId: id,
   visitId: id,
   result: defineNullable(z.enum(enums.VISIT_RESULTS)),
+  previousStatus: z.enum(["open", "disputed"]).default("open"),
   note: defineOptionalText(MAX_LENGTHS.visitNote),
 });
 

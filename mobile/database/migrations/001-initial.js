@@ -137,6 +137,7 @@ export const INITIAL_SCHEMA = [
     `defectId TEXT NOT NULL,
     visitId TEXT NOT NULL,
     result TEXT,
+    previousStatus TEXT NOT NULL,
     note TEXT NOT NULL`,
   ),
   "CREATE INDEX visitResultsByDefect ON visitResults (defectId);",
