@@ -1,0 +1,26 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+
+import App from "../mobile/App";
+import { createBrowserServices } from "./browser/createBrowserServices";
+import { OverlayHost } from "./browser/overlay";
+import { waitForTestSetup } from "./browser/testBridge";
+import { getDevApiUrl } from "./getDevApiUrl";
+
+export async function startInBrowser() {
+  const query = new URLSearchParams(location.search);
+  const deviceServices = await createBrowserServices({ apiUrl: getDevApiUrl(location.hostname) });
+
+  // A reload must not repeat what the query asked for.
+  if (query.has("test")) {
+    history.replaceState(null, "", location.pathname);
+    await waitForTestSetup(deviceServices);
+  }
+
+  registerRootComponent(() => (
+    <>
+      <App deviceServices={deviceServices} />
+      <OverlayHost />
+    </>
+  ));
+}
