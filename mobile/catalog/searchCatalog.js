@@ -1,7 +1,7 @@
 import { getCatalogDefect } from "./catalogDefects.js";
+import { buildClauses } from "./search/query.js";
 import { rankEntryIds } from "./search/ranking.js";
 import { buildSearchIndex } from "./search/searchIndex.js";
-import { joinCompounds } from "./search/spelling.js";
 import { tokenizeText } from "./search/tokens.js";
 
 const MAX_QUERY_LENGTH = 300;
@@ -16,7 +16,7 @@ export function searchCatalog(query, language) {
   if (tokens.length === 0) return [];
 
   searchIndex ??= buildSearchIndex();
-  return rankEntryIds(joinCompounds(tokens, searchIndex), searchIndex)
+  return rankEntryIds(buildClauses(tokens, searchIndex), searchIndex.documents)
     .slice(0, MAX_RESULT_COUNT)
     .map((id) => getCatalogDefect(id, language));
 }

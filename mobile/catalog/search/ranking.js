@@ -1,72 +1,65 @@
-import { getTerm, stemWord } from "./tokens.js";
-import { listSpellings } from "./spelling.js";
+import { sumBy } from "es-toolkit";
 
-const FIELD_WEIGHTS = { text: 1, synonyms: 0.85, category: 0.8, group: 0.65 };
-const THESAURUS_WEIGHT = 0.75;
-const IGNORED_NEGATION_WEIGHT = 0.6;
-const COMMON_DEFECT_BOOST = 0.08;
-const MIN_RECOGNIZED_TOKEN_RATIO = 0.5;
-const MIN_SCORE_RATIO = 0.45;
-
-function setMaximum(map, key, value) {
-  map.set(key, Math.max(map.get(key) ?? 0, value));
-}
-
-/** Returns the weight of every index term that `token` can stand for. */
-function expandToken(token, index) {
-  const weightsByTerm = new Map();
-  function addTerm(term, weight) {
-    setMaximum(weightsByTerm, term, weight);
-    for (const relatedTerm of index.relatedTerms.get(term) ?? []) {
-      setMaximum(weightsByTerm, relatedTerm, weight * THESAURUS_WEIGHT);
-    }
-  }
-
-  for (const { word, weight } of listSpellings(token.word, index)) {
-    addTerm(getTerm({ word, negated: token.negated }), weight);
-    if (token.negated) addTerm(stemWord(word), weight * IGNORED_NEGATION_WEIGHT);
-  }
-  return weightsByTerm;
-}
+const FIELD_WEIGHTS = { text: 1, category: 0.95, synonyms: 0.85, group: 0.7 };
+const SAME_PHRASE_BOOST = 0.15;
+const TEXT_COVERAGE_BOOST = 0.1;
+const FREQUENCY_BOOST = 0.25;
+const MIN_MATCHED_CLAUSE_RATIO = 0.5;
+const MIN_SCORE_RATIO = 0.4;
 
 /**
- * Returns the match quality of `token`, from 0 to 1, by entry id. Only an entry's best match
- * counts: a sum would favour entries with long synonym lists.
+ * Returns a clause's score by entry id. Only an entry's best term and field count: a sum, as in
+ * MiniSearch's own score, would favour entries with long synonym lists.
  */
-function matchToken(token, index) {
+function scoreClause({ weightsByTerm, importance }, documents) {
   const qualityById = new Map();
-  for (const [term, weight] of expandToken(token, index)) {
-    for (const { id, match } of index.documents.search(term)) {
-      for (const field of match[term]) setMaximum(qualityById, id, weight * FIELD_WEIGHTS[field]);
+  for (const [term, weight] of weightsByTerm) {
+    for (const { id, match } of documents.search(term)) {
+      const qualities = match[term].map((field) => weight * FIELD_WEIGHTS[field]);
+      qualityById.set(id, Math.max(qualityById.get(id) ?? 0, ...qualities));
     }
   }
-  return qualityById;
+  const rarity = Math.sqrt(Math.log(1 + documents.documentCount / qualityById.size));
+  return new Map([...qualityById].map(([id, quality]) => [id, quality * rarity * importance]));
 }
 
-function sumScores(tokenMatches, index) {
-  const scoresById = new Map();
-  for (const qualityById of tokenMatches) {
-    const inverseFrequency = Math.log(1 + index.documents.documentCount / qualityById.size);
-    for (const [id, quality] of qualityById) {
-      scoresById.set(id, (scoresById.get(id) ?? 0) + quality * Math.sqrt(inverseFrequency));
-    }
-  }
-  return [...scoresById].map(([id, score]) => {
-    const { indexInGroup } = index.documents.getStoredFields(id);
-    return { id, score: score * (1 + COMMON_DEFECT_BOOST / (1 + indexInGroup)) };
-  });
-}
-
-/** Returns the ids of matching entries, best first, or none if most `tokens` are unknown. */
-export function rankEntryIds(tokens, index) {
-  const tokenMatches = tokens
-    .map((token) => matchToken(token, index))
-    .filter((qualityById) => qualityById.size > 0);
-  if (tokenMatches.length < tokens.length * MIN_RECOGNIZED_TOKEN_RATIO) return [];
-
-  const results = sumScores(tokenMatches, index).sort(
-    (first, second) => second.score - first.score,
+function countMatchedClauses(phrase, clauses) {
+  return sumBy(clauses, ({ weightsByTerm }) =>
+    Math.max(0, ...phrase.map((term) => weightsByTerm.get(term) ?? 0)),
   );
+}
+
+/** Favours common defects, short texts, and entries that have the query's words in one phrase. */
+function getBoost({ textPhrases, synonymPhrases, frequency }, clauses) {
+  const samePhraseCount = Math.max(
+    1,
+    ...[...textPhrases, ...synonymPhrases].map((phrase) => countMatchedClauses(phrase, clauses)),
+  );
+  const textCoverage = Math.max(
+    ...textPhrases.map((phrase) => countMatchedClauses(phrase, clauses) / phrase.length),
+  );
+  return (
+    1 +
+    SAME_PHRASE_BOOST * (samePhraseCount - 1) +
+    TEXT_COVERAGE_BOOST * textCoverage +
+    FREQUENCY_BOOST * frequency
+  );
+}
+
+/** Returns the ids of matching entries, best first, or none if most `clauses` match nothing. */
+export function rankEntryIds(clauses, documents) {
+  const clauseScores = clauses
+    .map((clause) => scoreClause(clause, documents))
+    .filter((scoresById) => scoresById.size > 0);
+  if (clauseScores.length < clauses.length * MIN_MATCHED_CLAUSE_RATIO) return [];
+
+  const matchedIds = new Set(clauseScores.flatMap((scoresById) => [...scoresById.keys()]));
+  const results = [...matchedIds]
+    .map((id) => {
+      const score = sumBy(clauseScores, (scoresById) => scoresById.get(id) ?? 0);
+      return { id, score: score * getBoost(documents.getStoredFields(id), clauses) };
+    })
+    .sort((first, second) => second.score - first.score);
   return results
     .filter(({ score }) => score >= results[0].score * MIN_SCORE_RATIO)
     .map(({ id }) => id);

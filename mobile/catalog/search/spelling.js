@@ -6,6 +6,10 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const CORRECTION_WEIGHT = 0.9;
 const KNOWN_WORD_COMPLETION_WEIGHT = 0.4;
 
+export function isKnownWord(word, index) {
+  return index.stems.has(stemWord(word));
+}
+
 function listCompletions(word, index) {
   return word.length < MIN_PREFIX_LENGTH ? [] : [...index.words.atPrefix(word).keys()];
 }
@@ -18,15 +22,17 @@ function listTranspositions(word) {
   );
 }
 
+// A different first letter is more often another word ("gable", "cable") than a typo.
 function listNeighbours(word, maxDistance, index) {
-  return [...index.words.fuzzyGet(word, maxDistance).keys()];
+  const neighbours = [...index.words.fuzzyGet(word, maxDistance).keys()];
+  return neighbours.filter((neighbour) => neighbour[0] === word[0]);
 }
 
 function listCorrections(word, index) {
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return [];
   const corrections = [
     ...listNeighbours(word, 1, index),
-    ...listTranspositions(word).filter((candidate) => index.stems.has(stemWord(candidate))),
+    ...listTranspositions(word).filter((candidate) => isKnownWord(candidate, index)),
   ];
   if (corrections.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS) return corrections;
   return listNeighbours(word, 2, index);
@@ -35,7 +41,7 @@ function listCorrections(word, index) {
 /** Returns the `{ word, weight }` readings of a typed word: itself, completions or corrections. */
 export function listSpellings(typedWord, index) {
   const completions = listCompletions(typedWord, index);
-  if (index.stems.has(stemWord(typedWord))) {
+  if (isKnownWord(typedWord, index)) {
     return [
       { word: typedWord, weight: 1 },
       ...completions.map((word) => ({ word, weight: KNOWN_WORD_COMPLETION_WEIGHT })),
@@ -43,18 +49,4 @@ export function listSpellings(typedWord, index) {
   }
   const candidates = completions.length > 0 ? completions : listCorrections(typedWord, index);
   return candidates.map((word) => ({ word, weight: CORRECTION_WEIGHT }));
-}
-
-/** Joins neighbouring tokens that the catalog writes as one word, such as "down pipe". */
-export function joinCompounds(tokens, index) {
-  const joinedTokens = [];
-  for (const token of tokens) {
-    const previous = joinedTokens[joinedTokens.length - 1];
-    if (previous && !token.negated && index.stems.has(stemWord(previous.word + token.word))) {
-      previous.word += token.word;
-    } else {
-      joinedTokens.push({ ...token });
-    }
-  }
-  return joinedTokens;
 }

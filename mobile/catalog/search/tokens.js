@@ -1,7 +1,19 @@
+import { memoize } from "es-toolkit";
 import snowball from "snowball-stemmers";
 
 const STEMMERS = { en: snowball.newStemmer("english"), ru: snowball.newStemmer("russian") };
 const NEGATIVE_PREFIXES = { en: "un", ru: "не" };
+
+// Spelling variants, then phrases whose meaning depends on a stop word.
+const REPLACEMENTS = [
+  [/ё/g, "е"],
+  [/['’‘ʼ`´]/g, ""],
+  [/\bout\s+of\s+(level|plumb|square|align)/g, "not $1"],
+  [/\b(come|comes|coming|came|pulling|falling|fell)\s+(off|away|apart|out)\b/g, "detached"],
+  [/\b(sticks?|sticking|poking)\s+(out|up)\b/g, "protruding"],
+  [/\btoo\s+small\b/g, "undersized"],
+  [/\btoo\s+(big|large)\b/g, "oversized"],
+];
 
 function createWordSet(text) {
   return new Set(text.trim().split(/\s+/));
@@ -16,7 +28,7 @@ const STOP_WORDS = createWordSet(`
   a an the and or but of in on at to from by for with into onto as it its this that there is are
   was were be been being has have had do does did will would can when where while than then so my
   our some any all very too quite slightly slight really still yet just only also again keeps
-  needs need needed requires required properly correctly fully up out off near next beside
+  needs need needed requires required properly correctly fully up out off near next beside round
   several multiple various throughout small big large minor mm cm bedroom lounge master
   и или а но в во на у с со к ко по из от до за о об при для над около возле рядом через что как
   это он она оно они его ее их же ли бы был была было были есть имеется имеются наличие очень
@@ -29,8 +41,22 @@ function getWordLanguage(word) {
   return /[а-я]/.test(word) ? "ru" : "en";
 }
 
-export function stemWord(word) {
-  return STEMMERS[getWordLanguage(word)].stem(word);
+// One pass gives forms of one noun different stems ("батаре" and "батар" for "батарея" and
+// "батареи"), so the stemmer runs until the stem is stable.
+function stemRussianWord(word) {
+  const stem = STEMMERS.ru.stem(word);
+  return stem === word ? stem : stemRussianWord(stem);
+}
+
+export const stemWord = memoize((word) =>
+  getWordLanguage(word) === "ru" ? stemRussianWord(word) : STEMMERS.en.stem(word),
+);
+
+function normalizeText(text) {
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize("NFC").toLowerCase(),
+  );
 }
 
 /**
@@ -38,13 +64,7 @@ export function stemWord(word) {
  * A negation is not a token: it sets `negated` on the next one.
  */
 export function tokenizeText(text) {
-  const words =
-    text
-      .normalize("NFC")
-      .toLowerCase()
-      .replace(/ё/g, "е")
-      .replace(/['’‘ʼ`´]/g, "")
-      .match(/[a-zа-я]+/g) ?? [];
+  const words = normalizeText(text).match(/[a-zа-я]+/g) ?? [];
   return words
     .filter((word) => !STOP_WORDS.has(word))
     .map((word, index, keptWords) => ({ word, negated: NEGATIONS.has(keptWords[index - 1]) }))
@@ -54,4 +74,10 @@ export function tokenizeText(text) {
 /** Returns a token's index term. "not painted" equals "unpainted", and "не ровный" "неровный". */
 export function getTerm({ word, negated }) {
   return stemWord(negated ? NEGATIVE_PREFIXES[getWordLanguage(word)] + word : word);
+}
+
+/** Returns `word` without its negative prefix, or null if it has none. */
+export function removeNegativePrefix(word) {
+  const prefix = NEGATIVE_PREFIXES[getWordLanguage(word)];
+  return word.startsWith(prefix) ? word.slice(prefix.length) : null;
 }

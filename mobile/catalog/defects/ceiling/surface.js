@@ -85,6 +85,12 @@ export const SURFACE = {
       },
     },
     {
+      id: "ceiling.sagging",
+      text: { en: "Ceiling sagging or coming down", ru: "Потолок провисает или обрушается" },
+      severity: "critical",
+      synonyms: { en: "collapsed, fallen, loose boards", ru: "обвалился, обрушение, рухнул, упал" },
+    },
+    {
       id: "ceiling.peeling_paint",
       text: {
         en: "Ceiling paint or plaster peeling",

@@ -17,7 +17,7 @@ export const ENTRANCE = {
       normIds: ["uk.joinery_undamaged"],
       synonyms: {
         en: "chipped, damaged frame, cracked panel",
-        ru: "сколы, повреждено полотно, коробка, панель МДФ, деформация",
+        ru: "сколы, повреждено полотно, коробка, панель МДФ, деформация, механические повреждения",
       },
     },
     {

@@ -64,7 +64,7 @@ export const FRAME = {
       },
       severity: "minor",
       synonyms: {
-        en: "architrave not filled, pin holes, not painted, runs, knots bleeding, rough gloss, touch up, marks",
+        en: "architrave not filled, pin holes, not painted, runs, knots bleeding, rough gloss, touch up, marks, bare wood",
         ru: "видны гвозди, саморезы на наличниках, нет заглушек, непрокрас, грязные",
       },
     },

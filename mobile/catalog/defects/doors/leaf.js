@@ -14,7 +14,7 @@ export const LEAF = {
       normIds: ["ru.door_faces", "uk.joinery_undamaged"],
       synonyms: {
         en: "damaged, cracked, split, hole, scuffed",
-        ru: "повреждено полотно, трещина, потёртости, пробита",
+        ru: "повреждено полотно, трещина, потёртости, пробита, механические повреждения",
       },
     },
     {
@@ -22,7 +22,7 @@ export const LEAF = {
       text: { en: "Door paint poor or missing", ru: "Дверь плохо окрашена или испачкана" },
       severity: "minor",
       synonyms: {
-        en: "not painted top or bottom edge, runs, brush marks, patchy varnish, touch up, dirty marks, rough",
+        en: "not painted top or bottom edge, runs, brush marks, patchy varnish, touch up, dirty marks, rough, bare wood",
         ru: "непрокрас торца, потёки, пятна, грязная, следы краски, пены, разнотон",
       },
     },

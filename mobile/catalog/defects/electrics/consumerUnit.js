@@ -1,4 +1,4 @@
-import { ALL_LEVELS, SERVICE_ROOMS } from "../../scopes.js";
+import { ALL_LEVELS, FINISHED_ONLY, OTHER_ROOMS, SERVICE_ROOMS } from "../../scopes.js";
 
 export const CONSUMER_UNIT = {
   id: "consumer_unit",
@@ -25,7 +25,7 @@ export const CONSUMER_UNIT = {
       text: { en: "Circuits not labelled", ru: "Автоматы не подписаны" },
       severity: "minor",
       synonyms: {
-        en: "breakers mislabelled, wrong labels, schedule, diagram missing",
+        en: "breakers mislabelled, wrong labels, schedule, diagram missing, fusebox",
         ru: "нет маркировки, схемы щита, не промаркированы группы",
       },
     },
@@ -67,7 +67,7 @@ export const CONSUMER_UNIT = {
       },
       severity: "major",
       synonyms: {
-        en: "door won't close, cracked, crooked, debris, gap around",
+        en: "door won't close, cracked, crooked, debris, gap around, fusebox",
         ru: "дверца не закрывается, сломана, криво, мусор, пыль, царапины, щель",
       },
     },
@@ -76,7 +76,7 @@ export const CONSUMER_UNIT = {
       text: { en: "Consumer unit cover or blanks missing", ru: "В щитке нет крышки или заглушек" },
       severity: "critical",
       synonyms: {
-        en: "open knockouts, holes, live parts exposed",
+        en: "open knockouts, holes, live parts exposed, fusebox",
         ru: "открыты токоведущие части, шины, нет пластрона",
       },
     },
@@ -101,6 +101,20 @@ export const CONSUMER_UNIT = {
       synonyms: {
         en: "smart meter not working, display, wrong serial number, seal",
         ru: "счётчик электроэнергии не работает, не опломбирован, номер, показания",
+      },
+    },
+    {
+      id: "electrics.solar",
+      text: {
+        en: "Solar panels or car charger not working",
+        ru: "Солнечные панели или зарядная станция не работают",
+      },
+      severity: "major",
+      finishLevels: FINISHED_ONLY,
+      roomTypes: OTHER_ROOMS,
+      synonyms: {
+        en: "PV, inverter, EV, not connected, not commissioned, missing",
+        ru: "инвертор, зарядка электромобиля",
       },
     },
   ],

@@ -1,4 +1,4 @@
-import { ALL_LEVELS, ALL_ROOMS, FINISHED_ONLY } from "../../scopes.js";
+import { ALL_LEVELS, ALL_ROOMS, FINISHED_ONLY, LIVING_ROOMS } from "../../scopes.js";
 
 export const LIGHTING = {
   id: "lighting",
@@ -44,7 +44,7 @@ export const LIGHTING = {
       text: { en: "Light flickers or buzzes", ru: "Свет мигает или гудит" },
       severity: "major",
       synonyms: {
-        en: "flashing, humming, noisy, dim, LED",
+        en: "flashing, humming, noisy, dim, LED, transformer",
         ru: "мерцает, моргает лампа, пищит, тусклый",
       },
     },
@@ -59,6 +59,16 @@ export const LIGHTING = {
         en: "cracked shade, broken, paint on downlight, different colour bulbs",
         ru: "разбит плафон, патрон, царапины, в краске, разный цвет ламп",
       },
+    },
+    {
+      id: "electrics.ceiling_fan",
+      text: {
+        en: "Ceiling fan wobbles or does not work",
+        ru: "Потолочный вентилятор качается или не работает",
+      },
+      severity: "minor",
+      roomTypes: LIVING_ROOMS,
+      synonyms: { en: "noisy, unbalanced blades", ru: "лопасти, шумит" },
     },
   ],
 };

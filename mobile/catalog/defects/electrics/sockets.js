@@ -1,6 +1,7 @@
 import {
   ALL_LEVELS,
   FINISHED_ONLY,
+  HABITABLE_ROOMS,
   INDOOR_ROOMS,
   PLASTERED_LEVELS,
   PLUMBED_ROOMS,
@@ -20,7 +21,7 @@ export const SOCKETS = {
       severity: "major",
       finishLevels: ALL_LEVELS,
       synonyms: {
-        en: "dead outlet, no power, not wired, not connected, USB, shaver point",
+        en: "dead outlet, no power, not wired, not connected, USB, shaver point, fused spur",
         ru: "нет напряжения, питания в розетках, не подключена, обесточена",
       },
     },
@@ -76,6 +77,13 @@ export const SOCKETS = {
         en: "dirty faceplate, stained, scratched",
         ru: "в краске, грязные, пятна, царапины",
       },
+    },
+    {
+      id: "electrics.socket_draught",
+      text: { en: "Draught through a socket or switch", ru: "Дует из розетки или выключателя" },
+      severity: "minor",
+      roomTypes: HABITABLE_ROOMS,
+      synonyms: { en: "cold air, air leak", ru: "сквозняк, холод, продувание" },
     },
     {
       id: "electrics.switch_faulty",

@@ -43,7 +43,7 @@ export const SCREED = {
       severity: "major",
       synonyms: {
         en: "weak, soft, friable, breaking up",
-        ru: "рыхлая, непрочная, осыпается, разрушение",
+        ru: "рыхлая, непрочная, осыпается, разрушение, керамзит",
       },
     },
     {

@@ -5,7 +5,7 @@ export const SKIRTING = {
   name: { en: "Skirting and thresholds", ru: "Плинтусы и порожки" },
   finishLevels: FINISHED_ONLY,
   roomTypes: INDOOR_ROOMS,
-  synonyms: { en: "trim, woodwork", ru: "" },
+  synonyms: { en: "trim, woodwork, MDF", ru: "" },
   defects: [
     {
       id: "floor.skirting_floor_gap",

@@ -1,4 +1,4 @@
-import { ALL_LEVELS, ALL_ROOMS, DRY_ROOMS, FINISHED_ONLY } from "../../scopes.js";
+import { ALL_LEVELS, ALL_ROOMS, DRY_ROOMS, FINISHED_ONLY, HABITABLE_ROOMS } from "../../scopes.js";
 
 export const SURFACE = {
   id: "surface",
@@ -95,9 +95,41 @@ export const SURFACE = {
       finishLevels: ALL_LEVELS,
       unit: "percent",
       synonyms: {
-        en: "wet screed, moisture, puddle, mould, flooded, leak",
+        en: "wet screed, moisture, puddle, mould, flooded, leak, wet carpet",
         ru: "мокрая стяжка, влажность, лужа, плесень, не просохла, следы залива",
       },
+    },
+    {
+      id: "floor.cold",
+      text: { en: "Floor cold or draughty", ru: "Пол холодный или промерзает" },
+      severity: "major",
+      finishLevels: ALL_LEVELS,
+      roomTypes: HABITABLE_ROOMS,
+      unit: "celsius",
+      synonyms: {
+        en: "not insulated, insulation missing, thermal bridge",
+        ru: "дует по полу, не утеплён, нет утеплителя",
+      },
+    },
+    {
+      id: "floor.hole",
+      text: { en: "Hole in the floor not filled", ru: "Не заделано отверстие в полу" },
+      severity: "major",
+      finishLevels: ALL_LEVELS,
+      synonyms: {
+        en: "gap around pipe, opening, damaged subfloor, chipboard",
+        ru: "дыра у стояка, вокруг трубы, штроба в стяжке",
+      },
+    },
+    {
+      id: "floor.fixings",
+      text: {
+        en: "Nails or screws sticking out of the floor",
+        ru: "Из пола торчат гвозди или саморезы",
+      },
+      severity: "major",
+      roomTypes: DRY_ROOMS,
+      synonyms: { en: "protruding staples, sharp under carpet", ru: "крепёж выступает" },
     },
   ],
 };

@@ -6,8 +6,8 @@ export const TILE = {
   finishLevels: FINISHED_ONLY,
   roomTypes: TILED_ROOMS,
   synonyms: {
-    en: "tiling, porcelain, ceramic, stone, bathroom",
-    ru: "напольная, керамогранит, кафель, санузел",
+    en: "tiling, porcelain, ceramic, stone, bathroom, marble",
+    ru: "напольная, керамогранит, кафель, санузел, мрамор",
   },
   defects: [
     {

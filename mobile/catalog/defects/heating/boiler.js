@@ -1,4 +1,4 @@
-import { ALL_LEVELS, BOILER_ROOMS } from "../../scopes.js";
+import { ALL_LEVELS, BOILER_ROOMS, FINISHED_ONLY, LIVING_ROOMS } from "../../scopes.js";
 
 export const BOILER = {
   id: "boiler",
@@ -75,6 +75,17 @@ export const BOILER = {
       synonyms: {
         en: "no gas supply, not connected, loose, not sleeved, not capped",
         ru: "газ не подключён, нет газа, не закреплена, нет пломбы",
+      },
+    },
+    {
+      id: "heating.fireplace",
+      text: { en: "Fireplace damaged or not working", ru: "Камин повреждён или не работает" },
+      severity: "major",
+      finishLevels: FINISHED_ONLY,
+      roomTypes: LIVING_ROOMS,
+      synonyms: {
+        en: "fire won't light, wood burner, hearth, mantel, surround, damper, cracked, gap",
+        ru: "печь, топка, портал, трещина",
       },
     },
   ],

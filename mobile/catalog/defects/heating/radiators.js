@@ -13,7 +13,7 @@ export const RADIATORS = {
       severity: "minor",
       synonyms: {
         en: "chipped, damaged, bent fins",
-        ru: "помята крышка, кожух, решётка, повреждена эмаль, погнуты рёбра, ламели",
+        ru: "помята крышка, кожух, решётка, повреждена эмаль, погнуты рёбра, ламели, механические повреждения",
       },
     },
     {
@@ -34,8 +34,8 @@ export const RADIATORS = {
       severity: "major",
       unit: "celsius",
       synonyms: {
-        en: "not working, not heating, not hot, not warm, needs bleeding, air, balancing, lukewarm",
-        ru: "холодная батарея, не работает, завоздушен, еле тёплая",
+        en: "not working, not heating, not hot, not warm, needs bleeding, air, balancing, lukewarm, airlock",
+        ru: "холодная батарея, не работает, завоздушен, еле тёплая, воздушная пробка",
       },
     },
     {

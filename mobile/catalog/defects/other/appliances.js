@@ -38,6 +38,12 @@ export const APPLIANCES = {
       },
     },
     {
+      id: "other.disposal",
+      text: { en: "Waste disposal unit not working", ru: "Измельчитель отходов не работает" },
+      severity: "minor",
+      synonyms: { en: "garbage disposer jammed, garburator, leaking", ru: "диспоузер" },
+    },
+    {
       id: "other.appliance_damaged",
       text: { en: "Appliance scratched or dented", ru: "Царапины или вмятины на технике" },
       severity: "minor",

@@ -13,7 +13,7 @@ export const BALCONY = {
       severity: "major",
       synonyms: {
         en: "ponding, standing water, puddle, wrong fall, slopes to door",
-        ru: "лужа, нет уклона, контруклон",
+        ru: "лужа, нет уклона, контруклон, разуклонка",
       },
     },
     {
@@ -124,7 +124,7 @@ export const BALCONY = {
       },
       severity: "major",
       synonyms: {
-        en: "external wall, facade panel, siding, damaged, missing, chipped, paint",
+        en: "external wall, facade panel, siding, damaged, missing, chipped, paint, pebbledash, weatherboard",
         ru: "наружная стена, облицовка, декоративная штукатурка, трещины, сколы, отслоение, кассеты",
       },
     },

@@ -18,10 +18,10 @@ export const GENERAL = {
     },
     {
       id: "other.not_cleaned",
-      text: { en: "Room not cleaned", ru: "Не выполнена уборка" },
+      text: { en: "Room left dirty", ru: "Грязь, не выполнена уборка" },
       severity: "minor",
       synonyms: {
-        en: "dirty, dust, final builders clean, mess, cleaning",
+        en: "not cleaned, dust, final builders clean, mess, cleaning",
         ru: "грязь, пыль в квартире, не убрано, клининг",
       },
     },
@@ -54,7 +54,7 @@ export const GENERAL = {
       severity: "major",
       synonyms: {
         en: "wall in wrong place, partition missing, drawings, unexpected boxing",
-        ru: "перегородка смещена, отсутствует, не по плану, лишний короб",
+        ru: "перегородка смещена, отсутствует, не по плану, лишний короб, нет перегородки, не возведена",
       },
     },
     {
@@ -81,6 +81,15 @@ export const GENERAL = {
       },
     },
     {
+      id: "other.chemical_smell",
+      text: { en: "Chemical smell in the room", ru: "Химический запах в помещении" },
+      severity: "major",
+      synonyms: {
+        en: "fumes, solvent, ammonia, formaldehyde, air quality",
+        ru: "аммиак, формальдегид, фенол, растворитель",
+      },
+    },
+    {
       id: "other.documents",
       text: {
         en: "Keys, manuals or certificates missing",
@@ -101,7 +110,7 @@ export const GENERAL = {
       },
       severity: "critical",
       synonyms: {
-        en: "firestopping missing, gap in compartment or party wall, cavity barrier, collar, head cover",
+        en: "firestopping missing, gap in compartment or party wall, cavity barrier, collar, head cover, firewall",
         ru: "огнезащита, проходки, отсечка, пожаротушение, ороситель",
       },
     },
@@ -110,7 +119,7 @@ export const GENERAL = {
       text: { en: "Signs of pests", ru: "Следы насекомых или грызунов" },
       severity: "major",
       synonyms: {
-        en: "mice, rats, insects, ants, cockroaches, termites, birds, nest, droppings",
+        en: "mice, rats, insects, ants, cockroaches, termites, birds, nest, droppings, rodents, vermin",
         ru: "тараканы, мыши, крысы, мошки, голуби, помёт",
       },
     },

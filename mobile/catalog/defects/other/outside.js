@@ -39,7 +39,7 @@ export const OUTSIDE = {
       },
       severity: "major",
       synonyms: {
-        en: "slipped slate, shingles, ridge, verge, lead, chimney, loose, cracked",
+        en: "slipped slate, shingles, ridge, verge, lead, chimney, loose, cracked, dormer, gable, coping, parapet",
         ru: "крыша, черепица, конёк, парапет, отсутствует",
       },
     },
@@ -87,7 +87,7 @@ export const OUTSIDE = {
       },
       severity: "minor",
       synonyms: {
-        en: "paving slabs loose, driveway sinking, tarmac, kerb, sidewalk, steps, damaged, stained",
+        en: "paving slabs loose, driveway sinking, tarmac, kerb, sidewalk, steps, damaged, stained, pavers sunken, curb, ramp, doorstep, slippery",
         ru: "тротуарная плитка, асфальт, брусчатка, бордюр",
       },
     },
@@ -99,7 +99,7 @@ export const OUTSIDE = {
       },
       severity: "major",
       synonyms: {
-        en: "garden flooding, poor grading, standing water, gully blocked, manhole cover broken",
+        en: "garden flooding, poor grading, standing water, gully blocked, manhole cover broken, soakaway, septic",
         ru: "лужи во дворе, ливневая канализация, люк, колодец",
       },
     },
@@ -154,7 +154,7 @@ export const OUTSIDE = {
       severity: "minor",
       synonyms: {
         en: "elevator not working, communal corridor, common area, bin store, postbox",
-        ru: "места общего пользования, МОП, почтовый ящик, холл, пандус",
+        ru: "места общего пользования, МОП, почтовый ящик, холл, пандус, тамбур",
       },
     },
     {

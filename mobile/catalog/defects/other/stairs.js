@@ -21,7 +21,7 @@ export const STAIRS = {
       },
       severity: "critical",
       synonyms: {
-        en: "wobbly banister, newel post, spindle, baluster",
+        en: "wobbly banister, newel post, spindle, baluster, railing",
         ru: "поручень, балясины, столб не закреплены",
       },
     },

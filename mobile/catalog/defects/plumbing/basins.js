@@ -61,7 +61,20 @@ export const BASINS = {
       severity: "major",
       synonyms: {
         en: "sanitaryware not fitted, sink, shower, bidet not installed, not as specified",
-        ru: "нет унитаза, раковины, ванны, мойки, другая модель",
+        ru: "нет унитаза, раковины, ванны, мойки, другая модель, биде",
+      },
+    },
+    {
+      id: "plumbing.fixture_position",
+      text: {
+        en: "Toilet, basin or bath badly positioned",
+        ru: "Сантехника установлена не на своём месте",
+      },
+      severity: "major",
+      unit: "mm",
+      synonyms: {
+        en: "too close to wall, off centre, clearance, wrong height, wrong place",
+        ru: "унитаз, раковина близко к стене, смещена, высота, не по центру",
       },
     },
     {

@@ -21,7 +21,7 @@ export const PIPES = {
       normIds: ["uk.services_tested"],
       synonyms: {
         en: "dripping joint, fitting, stopcock, burst, flexible hose, riser, meter",
-        ru: "протечка стояка, соединения, фитинга, подводки, счётчика, капает, лужа",
+        ru: "протечка стояка, соединения, фитинга, подводки, счётчика, капает, лужа, свищ, резьба, прокладка",
       },
     },
     {
@@ -148,7 +148,7 @@ export const PIPES = {
       },
       severity: "major",
       synonyms: {
-        en: "washing machine, dishwasher point, hookup, wrong position, not capped",
+        en: "washing machine, dishwasher point, hookup, wrong position, not capped, laundry, standpipe",
         ru: "не выполнена разводка, под стиральную машину, водорозетка, отвод, смещены",
       },
     },
@@ -161,7 +161,7 @@ export const PIPES = {
       severity: "minor",
       finishLevels: UNFINISHED_LEVELS,
       synonyms: {
-        en: "filter, reducing, check valve, backflow, gauge",
+        en: "filter, reducing, check valve, backflow, gauge, softener",
         ru: "грубой очистки, регулятор давления, манометр, неисправен",
       },
     },

@@ -40,7 +40,7 @@ export const TAPS = {
       },
       severity: "major",
       synonyms: {
-        en: "handle hard to turn, aerator, sprays, not fitted",
+        en: "handle hard to turn, aerator, sprays, not fitted, sprayer",
         ru: "тугой рычаг, аэратор, излив, брызгает, не установлен",
       },
     },
@@ -49,7 +49,7 @@ export const TAPS = {
       text: { en: "Tap or chrome fitting scratched", ru: "Царапины или пятна на смесителе" },
       severity: "minor",
       synonyms: {
-        en: "tarnished, damaged, chipped, rusty, dirty",
+        en: "tarnished, damaged, chipped, rusty, dirty, limescale",
         ru: "повреждён хром, налёт, потёртости, ржавчина",
       },
     },

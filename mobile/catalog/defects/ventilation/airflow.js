@@ -14,7 +14,7 @@ export const AIRFLOW = {
       unit: "m_per_s",
       synonyms: {
         en: "ventilation not working, poor suction, not extracting, not pulling, steam lingers",
-        ru: "вентиляция не работает, нет тяги, вытяжка не тянет",
+        ru: "вентиляция не работает, нет тяги, вытяжка не тянет, воздухообмен",
       },
     },
     {
@@ -23,7 +23,7 @@ export const AIRFLOW = {
       severity: "major",
       unit: "m_per_s",
       synonyms: {
-        en: "backdraught, backdraft, reverse flow, cold draught from fan, flap",
+        en: "backdraught, backdraft, reverse flow, cold draught from fan, flap, damper",
         ru: "из вытяжки дует в квартиру, опрокидывание, обратный клапан",
       },
     },
@@ -44,7 +44,7 @@ export const AIRFLOW = {
       },
       severity: "major",
       synonyms: {
-        en: "ducting loose, kinked, torn, not connected, vents into loft",
+        en: "ducting loose, kinked, torn, not connected, vents into loft, fan not vented outside, not ducted",
         ru: "щели, трещина, скол в вентблоке, коробе, не подключён, смещение, помят",
       },
     },

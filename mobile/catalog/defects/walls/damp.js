@@ -32,8 +32,8 @@ export const DAMP = {
       severity: "major",
       unit: "celsius",
       synonyms: {
-        en: "thermal bridge, heat loss, freezing corner, condensation, thermal imaging",
-        ru: "промерзание, холодная, сквозняк, дует, мостик холода, иней, конденсат, тепловизор, теплопотери",
+        en: "thermal bridge, heat loss, freezing corner, condensation, thermal imaging, cold bridge",
+        ru: "промерзание, холодная, сквозняк, дует, мостик холода, иней, конденсат, тепловизор, теплопотери, термомост, изморозь",
       },
     },
     {

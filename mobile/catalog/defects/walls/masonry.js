@@ -6,8 +6,8 @@ export const MASONRY = {
   finishLevels: SHELL_ONLY,
   roomTypes: ALL_ROOMS,
   synonyms: {
-    en: "blockwork, brickwork, block, brick",
-    ru: "монолит, блоки, кирпич, газобетон, пеноблок, пазогребень, ПГП, перегородка, колонна, пилон",
+    en: "blockwork, brickwork, block, brick, pillar, pier",
+    ru: "монолит, блоки, кирпич, газобетон, пеноблок, пазогребень, ПГП, перегородка, колонна, пилон, газоблок, газосиликат, керамзитоблок",
   },
   defects: [
     {
@@ -18,7 +18,7 @@ export const MASONRY = {
       unit: "mm",
       synonyms: {
         en: "structural, diagonal, stepped, subsidence, movement, load-bearing, cracked concrete",
-        ru: "трещина в кладке, в монолите, несущая, наружная стена, диагональная, раскрытие",
+        ru: "трещина в кладке, в монолите, несущая, наружная стена, диагональная, раскрытие, газоблок, газобетон, осадка дома",
       },
     },
     {
@@ -50,7 +50,7 @@ export const MASONRY = {
       severity: "major",
       synonyms: {
         en: "voids, spalling, blowholes, poorly compacted",
-        ru: "каверны, выбоины, непровибрированный бетон, поры",
+        ru: "каверны, выбоины, непровибрированный бетон, поры, дефекты бетонирования",
       },
     },
     {
@@ -101,7 +101,7 @@ export const MASONRY = {
       text: { en: "Blocks or bricks broken", ru: "Сколы и разрушение блоков" },
       severity: "major",
       synonyms: {
-        en: "chipped, cracked, damaged, crumbling",
+        en: "chipped, cracked, damaged, crumbling, loose brick",
         ru: "битый кирпич, повреждены, крошится, выбоины",
       },
     },

@@ -23,7 +23,7 @@ export const PAINT = {
       severity: "minor",
       normIds: ["ru.paint_finish", "uk.paint_finish"],
       synonyms: {
-        en: "uneven paint, streaks, flashing, different shade, sheen, mismatched touch up, poor finish",
+        en: "uneven paint, streaks, flashing, different shade, sheen, mismatched touch up, poor finish, blotchy, faded, imperfections",
         ru: "разнотон, неравномерная окраска, отличается оттенок, цвет, подкраска",
       },
     },
@@ -33,8 +33,8 @@ export const PAINT = {
       severity: "minor",
       normIds: ["uk.paint_finish"],
       synonyms: {
-        en: "needs touch up, not painted, second coat, poor coverage, mist coat, bare patch, holidays, repaint, missing paint",
-        ru: "не окрашена стена, просвечивает основание, пропуски, проплешины, один слой, не докрашено",
+        en: "needs touch up, not painted, second coat, poor coverage, mist coat, bare patch, holidays, repaint, missing paint, undercoat or primer showing",
+        ru: "не окрашена стена, просвечивает основание, пропуски, проплешины, один слой, не докрашено, недокрас",
       },
     },
     {
@@ -42,7 +42,7 @@ export const PAINT = {
       text: { en: "Scuffs or marks on the wall", ru: "Загрязнения или потёртости на стене" },
       severity: "minor",
       synonyms: {
-        en: "dirty, stains, scratches, pencil marks, fingerprints, handprints",
+        en: "dirty, stains, scratches, pencil marks, fingerprints, handprints, scuffed paint",
         ru: "грязные стены, пятна, царапины, надписи, следы маркера, разметка",
       },
     },
@@ -52,7 +52,7 @@ export const PAINT = {
       severity: "major",
       synonyms: {
         en: "flaking, bubbling, cracked paint, chipped paint",
-        ru: "шелушится, облупилась, вздутие, трещины, сколы краски",
+        ru: "шелушится, облупилась, вздутие, трещины, сколы краски, облезает",
       },
     },
     {

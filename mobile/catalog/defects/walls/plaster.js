@@ -24,8 +24,8 @@ export const PLASTER = {
       severity: "major",
       unit: "mm",
       synonyms: {
-        en: "cracked wall, hairline, crazing, shrinkage, settlement, above door or window",
-        ru: "трещины на стене, усадочные, волосяные, паутинка, над проёмом",
+        en: "cracked wall, hairline, crazing, shrinkage, settlement, above door or window, settling",
+        ru: "трещины на стене, усадочные, волосяные, паутинка, над проёмом, усадка",
       },
     },
     {
@@ -55,8 +55,8 @@ export const PLASTER = {
       unit: "mm",
       normIds: ["uk.wall_corners"],
       synonyms: {
-        en: "not square, right angle, wonky internal corner, room shape",
-        ru: "непрямой угол, кривые углы, развёрнут, завален, градусов, геометрия, лузга",
+        en: "not square, right angle, wonky internal corner, room shape, arch, recess",
+        ru: "непрямой угол, кривые углы, развёрнут, завален, градусов, геометрия, лузга, диагонали комнаты",
       },
     },
     {
@@ -73,13 +73,13 @@ export const PLASTER = {
       id: "walls.rough_plaster",
       text: {
         en: "Rough finish or visible patch repair",
-        ru: "Раковины, борозды или следы шпателя",
+        ru: "Раковины, борозды или наплывы шпаклёвки",
       },
       severity: "minor",
       finishLevels: PLASTERED_LEVELS,
       synonyms: {
-        en: "trowel marks, sanding marks, not sanded, filler, spackle, pinholes, pitting, making good, texture, blemishes",
-        ru: "шероховатая шпаклёвка, не зашкурена, поры, риски, следы инструмента, наплывы, заплатка, следы ремонта",
+        en: "trowel marks, sanding marks, not sanded, filler, spackle, pinholes, pitting, making good, texture, blemishes, imperfections, poor workmanship",
+        ru: "шероховатая шпаклёвка, не зашкурена, поры, риски, следы инструмента, наплывы, заплатка, следы ремонта, следы шпателя, набрызг",
       },
     },
     {
@@ -115,8 +115,8 @@ export const PLASTER = {
       text: { en: "Plaster missing or unfinished", ru: "Участок стены не оштукатурен" },
       severity: "major",
       synonyms: {
-        en: "not plastered, bare patch, not skimmed, behind radiator",
-        ru: "нет штукатурки, не зашпаклёвано, пропуски, за радиатором, отделка не завершена",
+        en: "not plastered, bare patch, not skimmed, behind radiator, thin skim, drywall missing, alcove",
+        ru: "нет штукатурки, не зашпаклёвано, пропуски, за радиатором, отделка не завершена, тонкий слой, отсутствует отделка",
       },
     },
     {

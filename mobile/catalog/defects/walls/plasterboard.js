@@ -5,7 +5,10 @@ export const PLASTERBOARD = {
   name: { en: "Plasterboard", ru: "Гипсокартон" },
   finishLevels: PLASTERED_LEVELS,
   roomTypes: INDOOR_ROOMS,
-  synonyms: { en: "drywall, dry lining, stud, partition", ru: "ГКЛ, перегородка, обшивка" },
+  synonyms: {
+    en: "drywall, dry lining, stud, partition",
+    ru: "ГКЛ, перегородка, обшивка, каркас, фальшстена",
+  },
   defects: [
     {
       id: "walls.nail_pops",
@@ -68,6 +71,32 @@ export const PLASTERBOARD = {
       synonyms: {
         en: "inspection hatch, cover, won't open, loose",
         ru: "сантехнический лючок, не открывается, не закрывается, перекошен",
+      },
+    },
+    {
+      id: "walls.wrong_board",
+      text: {
+        en: "Wrong type of board in a wet or fire-rated wall",
+        ru: "Обшивка не влагостойкая или не огнестойкая",
+      },
+      severity: "major",
+      roomTypes: PLUMBED_ROOMS,
+      synonyms: {
+        en: "not moisture resistant, backer board, shower wall not tanked, fireboard",
+        ru: "обычный гипсокартон вместо влагостойкого, ГКЛВ",
+      },
+    },
+    {
+      id: "walls.panelling",
+      text: {
+        en: "Wall panelling or moulding loose or damaged",
+        ru: "Стеновые панели или молдинги отходят, повреждены",
+      },
+      severity: "minor",
+      finishLevels: FINISHED_ONLY,
+      synonyms: {
+        en: "paneling, wainscot, dado, shower wall panel, gap, scratched",
+        ru: "вагонка, декоративные рейки, щели, царапины",
       },
     },
   ],

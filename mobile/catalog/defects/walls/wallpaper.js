@@ -5,7 +5,10 @@ export const WALLPAPER = {
   name: { en: "Wallpaper", ru: "Обои" },
   finishLevels: FINISHED_ONLY,
   roomTypes: DRY_ROOMS,
-  synonyms: { en: "paper, wallcovering", ru: "обойное полотно, оклейка, поклейка, флизелин" },
+  synonyms: {
+    en: "paper, wallcovering",
+    ru: "обойное полотно, оклейка, поклейка, флизелин, стеклохолст",
+  },
   defects: [
     {
       id: "walls.wallpaper_peeling",

@@ -82,7 +82,7 @@ export const GLASS = {
       normIds: ["ru.glass_blemishes"],
       synonyms: {
         en: "blemish, inclusion, coating flaw, tint",
-        ru: "пороки, линза, свиль, дефект напыления, радужные пятна",
+        ru: "пороки, линза, свиль, дефект напыления, радужные пятна, инородные вкрапления",
       },
     },
     {
@@ -93,7 +93,7 @@ export const GLASS = {
       },
       severity: "major",
       synonyms: {
-        en: "wrong glass, window not fitted, not frosted, obscure, not toughened, tempered, safety mark, triple, size",
+        en: "wrong glass, window not fitted, not frosted, obscure, not toughened, tempered, safety mark, triple, size, clear glass in bathroom",
         ru: "нет окна, однокамерный вместо двухкамерного, не соответствует договору, другой размер, не закалённое",
       },
     },

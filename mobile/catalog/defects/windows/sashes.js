@@ -26,8 +26,8 @@ export const SASHES = {
       severity: "major",
       roomTypes: ALL_ROOMS,
       synonyms: {
-        en: "not latching, broken lock, catch, keep, faulty mechanism",
-        ru: "створка не фиксируется, сломан запор, замок, нет ответной планки, цапфы",
+        en: "not latching, broken lock, catch, keep, faulty mechanism, espagnolette",
+        ru: "створка не фиксируется, сломан запор, замок, нет ответной планки, цапфы, шпингалет",
       },
     },
     {

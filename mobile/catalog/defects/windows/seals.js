@@ -32,7 +32,7 @@ export const SEALS = {
       severity: "major",
       synonyms: {
         en: "gasket, rubber, damaged, short, perished",
-        ru: "резинка отходит, вышел из паза, разрыв, зазор, рассохся, в краске",
+        ru: "резинка отходит, вышел из паза, разрыв, зазор, рассохся, в краске, контур уплотнения",
       },
     },
     {
@@ -68,7 +68,7 @@ export const SEALS = {
       finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "membrane, airtightness, flashing, foam exposed",
-        ru: "пароизоляционная лента, гидроизоляция, ПСУЛ, пена не защищена",
+        ru: "пароизоляционная лента, гидроизоляция, ПСУЛ, пена не защищена, пена не закрыта",
       },
     },
     {
