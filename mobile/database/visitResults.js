@@ -41,12 +41,12 @@ async function getDefect(transaction, defectId) {
 }
 
 /** Applies `changes` to the result, and notes the status that a correction has to restore. */
-async function saveResult(transaction, visitId, defect, changes, seenValues) {
+async function saveResult(transaction, visitId, defect, changes) {
   const key = { visitId, defectId: defect.id };
   const id = getResultId(key);
   const values = isOutstanding(defect) ? { ...changes, previousStatus: defect.status } : changes;
   return (await selectRow(transaction, "visitResults", "id = ?", [id]))
-    ? updateRecord(transaction, "visitResults", id, values, seenValues)
+    ? updateRecord(transaction, "visitResults", id, values)
     : insertRecord(transaction, "visitResults", { id, ...key, ...values });
 }
 
@@ -61,10 +61,9 @@ export function setVisitResult(database, { visitId, defectId }, result) {
   });
 }
 
-/** `seenValues` is as in `updateRecord`. */
-export function setVisitNote(database, { visitId, defectId }, note, seenValues) {
+export function setVisitNote(database, { visitId, defectId }, note) {
   return database.write(async (transaction) => {
     const defect = await getDefect(transaction, defectId);
-    return saveResult(transaction, visitId, defect, { note }, seenValues);
+    return saveResult(transaction, visitId, defect, { note });
   });
 }

@@ -63,12 +63,12 @@ export function reopenVisit(database, visitId) {
 
 /**
  * Deletes the latest visit with its results and signatures, and restores the statuses that it
- * changed. Its photos and new defects stay in the project.
+ * changed. Its photos and new defects stay in the project. Returns the deleted visit.
  */
 export function deleteVisit(database, visitId) {
   return database.write(async (transaction) => {
-    const { projectId } = await getLatestVisit(transaction, visitId);
-    const filter = { projectId, visitId };
+    const visit = await getLatestVisit(transaction, visitId);
+    const filter = { projectId: visit.projectId, visitId };
     const results = await listRecords(transaction, "visitResults", filter);
     for (const visitResult of results) {
       if (visitResult.result === "fixed") await setVisitResult(transaction, visitResult, null);
@@ -78,6 +78,7 @@ export function deleteVisit(database, visitId) {
       await deleteRecordRows(transaction, "signatures", signature.id);
     }
     await deleteRecordRows(transaction, "visits", visitId);
+    return visit;
   });
 }
 

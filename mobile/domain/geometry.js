@@ -21,10 +21,6 @@ export function getDistance([x1, y1], [x2, y2]) {
   return Math.hypot(x2 - x1, y2 - y1);
 }
 
-export function getMidpoint([x1, y1], [x2, y2]) {
-  return [(x1 + x2) / 2, (y1 + y2) / 2];
-}
-
 export function getDistanceToSegment([x, y], [startX, startY], [endX, endY]) {
   const [deltaX, deltaY] = [endX - startX, endY - startY];
   const squaredLength = deltaX ** 2 + deltaY ** 2;

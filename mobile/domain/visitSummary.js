@@ -39,6 +39,7 @@ export function getVisitEntry(visit, defect) {
   const status = visit.isOpen ? defect.status : visitResult?.previousStatus;
   return {
     defect,
+    visitResult,
     outcome,
     note: visitResult?.note ?? "",
     isDisputed: outcome !== "fixed" && status === "disputed",
