@@ -1,6 +1,9 @@
+import { getCatalogDefect } from "../catalog/catalogDefects";
+import { getReferenceFields } from "../catalog/references";
+import { buildDefectCopyFields } from "../domain/defects";
 import { defectSchema } from "../domain/schemas";
 import { parseValues } from "../domain/validation";
-import { applyEdit, getRecord, insertRecord, updateRecord } from "./records";
+import { applyEdit, getRecord, insertRecord, listRecords, updateRecord } from "./records";
 import { selectRows, upsertRows } from "./rows";
 import { getOpenVisit } from "./visits";
 
@@ -19,6 +22,44 @@ export function createDefect(database, fields) {
   return database.write(async (transaction) => {
     const defect = await insertRecord(transaction, "defects", fields);
     return defect.isDraft ? defect : registerDefect(transaction, defect);
+  });
+}
+
+/**
+ * Returns the room's record of the catalog or saved defect that `fields` names, and creates it if
+ * there is none, so that a repeated tap adds nothing. A custom defect is always created.
+ */
+export function findOrCreateDefect(database, fields) {
+  const { roomId, categoryId, catalogDefectId = null, savedDefectId = null } = fields;
+  if (catalogDefectId === null && savedDefectId === null) return createDefect(database, fields);
+  return database.write(async (transaction) => {
+    const filter = { roomId, categoryId, catalogDefectId, savedDefectId };
+    const [defect] = await listRecords(transaction, "defects", filter, "createdAt, id");
+    return defect ?? createDefect(transaction, fields);
+  });
+}
+
+/** Creates another occurrence of `defect` in each of `roomIds`, and returns the new records. */
+export function copyDefect(database, defect, roomIds) {
+  return database.write(async (transaction) => {
+    const copies = [];
+    for (const roomId of roomIds) {
+      copies.push(await createDefect(transaction, { ...buildDefectCopyFields(defect), roomId }));
+    }
+    return copies;
+  });
+}
+
+/** Gives the project's catalog defects the limits of `referenceSet`, except those the user edited. */
+export function refreshReferenceFields(database, projectId, referenceSet) {
+  return database.write(async (transaction) => {
+    const defects = await listRecords(transaction, "defects", { projectId });
+    for (const { id, catalogDefectId, referenceEdited } of defects) {
+      if (!referenceEdited && getCatalogDefect(catalogDefectId, "en") !== null) {
+        const referenceFields = getReferenceFields(catalogDefectId, referenceSet);
+        await updateRecord(transaction, "defects", id, referenceFields);
+      }
+    }
   });
 }
 

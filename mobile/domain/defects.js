@@ -1,4 +1,69 @@
-import { countBy } from "es-toolkit";
+import { countBy, pick } from "es-toolkit";
+
+import { getReferenceFields } from "../catalog/references";
+import { getUnitLabel } from "../catalog/units";
+import { formatDecimal } from "../utils/numbers";
+
+// These say what the defect is. The other fields describe one occurrence of it.
+const COPIED_FIELD_NAMES = [
+  "categoryId",
+  "catalogDefectId",
+  "savedDefectId",
+  "text",
+  "textTranslations",
+  "severity",
+  "measuredUnit",
+  "limitMin",
+  "limitMax",
+  "limitExclusive",
+  "limitBasis",
+  "limitCaveat",
+  "normRef",
+  "referenceEdited",
+];
+
+/** The record keeps its own text and reference, so a catalog update alters no past report. */
+export function buildCatalogDefectFields(entry, referenceSet) {
+  return {
+    categoryId: entry.categoryId,
+    catalogDefectId: entry.id,
+    text: entry.text,
+    textTranslations: entry.textTranslations,
+    severity: entry.defaultSeverity,
+    measuredUnit: entry.unit ?? "",
+    ...getReferenceFields(entry.id, referenceSet),
+  };
+}
+
+export function buildSavedDefectFields({ id, categoryId, text, severity }) {
+  return { savedDefectId: id, categoryId, text, severity };
+}
+
+/** Returns the fields of another occurrence of `defect`, in the same room or another. */
+export function buildDefectCopyFields(defect) {
+  return pick(defect, COPIED_FIELD_NAMES);
+}
+
+/** Whether `defect` holds input that checking the row named `rowText` again would not restore. */
+export function hasUserInput(defect, rowText) {
+  return (
+    (defect.textTranslations === null && defect.text !== rowText) ||
+    defect.comment !== "" ||
+    defect.locationNote !== "" ||
+    defect.measuredValue !== null ||
+    defect.referenceEdited ||
+    defect.pin !== null ||
+    defect.status !== "open" ||
+    defect.photos.length > 0 ||
+    defect.visitResults.length > 0
+  );
+}
+
+/** Formats a value with its unit as "7 mm". Null gives "". */
+export function formatMeasurement(value, unitId, language) {
+  if (value === null) return "";
+  return `${formatDecimal(value, language)} ${getUnitLabel(unitId, language)}`.trim();
+}
 
 /** A catalog defect keeps its text in every language until the user edits it. */
 export function getDefectText(defect, language) {

@@ -1,5 +1,5 @@
 import { scopeToOwner } from "../database/connection";
-import { createDefect } from "../database/defects";
+import { findOrCreateDefect } from "../database/defects";
 import { deleteQueuedFiles, queueFileDeletions } from "../database/fileDeletions";
 import {
   deletePendingCapture,
@@ -16,7 +16,8 @@ async function finishCapture(database, deviceServices, { id, takenAt, target }) 
   const capturePath = getCapturePath(id);
   const image = await storeImage(deviceServices, deviceServices.fileStore.getUri(capturePath), id);
   return database.write(async (transaction) => {
-    const defectId = target.defectId ?? (await createDefect(transaction, target.defectFields)).id;
+    const defectId =
+      target.defectId ?? (await findOrCreateDefect(transaction, target.defectFields)).id;
     await deletePendingCapture(transaction, id);
     await queueFileDeletions(transaction, [capturePath]);
     return createPhoto(transaction, { id, defectId, takenAt, ...image });

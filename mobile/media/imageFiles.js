@@ -1,4 +1,4 @@
-import { selectRows, updateColumns } from "../database/rows";
+import { selectRow, selectRows, updateColumns } from "../database/rows";
 
 const STORED_IMAGE = { maxSide: 2000, quality: 0.8 };
 const PREVIEW_IMAGE = { maxSide: 800, quality: 0.65 };
@@ -19,13 +19,28 @@ export async function storeImage(deviceServices, sourceUri, id) {
   return { localPath, ...(await storeJpeg(deviceServices, sourceUri, localPath, STORED_IMAGE)) };
 }
 
-/** Makes the small copy of a photo or floor plan that lists and PDFs use. Returns its path. */
+async function hasStoredImage(database, collectionName, id) {
+  return (
+    (await selectRow(database, collectionName, "id = ? AND localPath NOT NULL", [id])) !== null
+  );
+}
+
+/**
+ * Makes the small copy of a photo or floor plan that lists and PDFs use. Returns its path, or null
+ * if the record was deleted in the meantime.
+ */
 export async function createPreview(database, deviceServices, collectionName, { id, localPath }) {
+  const { fileStore } = deviceServices;
   const previewPath = getPreviewPath(id);
-  const sourceUri = deviceServices.fileStore.getUri(localPath);
-  await storeJpeg(deviceServices, sourceUri, previewPath, PREVIEW_IMAGE);
-  await updateColumns(database, collectionName, [id], { previewPath });
-  return previewPath;
+  try {
+    await storeJpeg(deviceServices, fileStore.getUri(localPath), previewPath, PREVIEW_IMAGE);
+    await updateColumns(database, collectionName, [id], { previewPath });
+  } catch (error) {
+    if (await hasStoredImage(database, collectionName, id)) throw error;
+  }
+  if (await hasStoredImage(database, collectionName, id)) return previewPath;
+  await fileStore.deleteFile(previewPath);
+  return null;
 }
 
 /** Makes every missing preview. One failure stops no other; the failures are returned. */
