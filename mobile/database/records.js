@@ -47,7 +47,7 @@ export async function assertProjectWritable(database, projectId) {
 /** Returns `row` with `values` and the bookkeeping of a local edit. */
 export function applyEdit(row, values, updatedAt) {
   const editedRow = { ...row, ...values, updatedAt, syncError: null };
-  return { ...editedRow, dirty: !editedRow.isDraft, localVersion: row.localVersion + 1 };
+  return { ...editedRow, dirty: !editedRow.isDraft };
 }
 
 /**
@@ -81,7 +81,7 @@ export function insertRecord(database, collectionName, fields) {
     const now = transaction.getNow();
 
     const values = parseValues(getSchema(collectionName, isDraft), { createdAt: now, ...fields });
-    const emptyRow = { id, ownerId: transaction.ownerId, projectId, isDraft, localVersion: 0 };
+    const emptyRow = { id, ownerId: transaction.ownerId, projectId, isDraft };
     const row = applyEdit(emptyRow, { ...values, deleted: false }, now);
     await upsertRows(transaction, collectionName, [row]);
     return getRecord(transaction, collectionName, id);

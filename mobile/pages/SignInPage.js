@@ -1,31 +1,40 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useDispatch } from "react-redux";
 
+import SignInFlow from "../components/Account/SignInFlow";
 import AppText from "../components/ui/AppText";
+import Banner from "../components/ui/Banner";
 import Button from "../components/ui/Button";
 import FloorPlanIllustration from "../components/ui/FloorPlanIllustration";
 import Logo from "../components/ui/Logo";
-import { saveSession } from "../context/store/sessionSlice";
+import { useAccount } from "../hooks/useAccount";
 import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useSignIn } from "../hooks/useSignIn";
 import { colors, contentColumn, radii, spacing } from "../styles/tokens";
 
 const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT = 0.35;
 
 export default function SignInPage({ navigation }) {
   const { t } = useTranslation("account");
-  const dispatch = useDispatch();
+  const { user, isSignedIn } = useAccount();
+  const { continueOffline } = useSignIn();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { height: windowHeight } = useWindowDimensions();
+  const [isFlowOpen, setIsFlowOpen] = useState(false);
 
-  const [handleContinueOffline] = useAsyncAction(async () => {
-    await dispatch(saveSession({ isOnboarded: true }));
+  function leavePage() {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace("Tabs");
+  }
+
+  const [handleContinueOffline] = useAsyncAction(async () => {
+    await continueOffline();
+    leavePage();
   });
 
   return (
@@ -42,8 +51,13 @@ export default function SignInPage({ navigation }) {
           </AppText>
         </View>
         <AppText variant="title">{t("welcome.headline")}</AppText>
-        <AppText muted>{t("welcome.description")}</AppText>
+        {user && !isSignedIn ? (
+          <Banner tone="warning" title={t("expired.title")} message={t("expired.message")} />
+        ) : (
+          <AppText muted>{t("welcome.description")}</AppText>
+        )}
         <View style={styles.actions}>
+          <Button label={t("signIn.action")} onPress={() => setIsFlowOpen(true)} />
           <Button
             variant="text"
             label={t("welcome.continueOffline")}
@@ -51,6 +65,13 @@ export default function SignInPage({ navigation }) {
           />
         </View>
       </View>
+      {isFlowOpen && (
+        <SignInFlow
+          email={user?.email}
+          onSignedIn={leavePage}
+          onClose={() => setIsFlowOpen(false)}
+        />
+      )}
     </ScrollView>
   );
 }
