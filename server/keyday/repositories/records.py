@@ -1,0 +1,151 @@
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass, field
+from typing import NamedTuple
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Uuid, any_, cast, func, select, text
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from keyday.models import Record, User
+from keyday.record_types import RECORD_TYPES, Fields, RecordKey
+
+
+class Deletion(NamedTuple):
+    """Identifies the delete that a tombstone belongs to."""
+
+    device_timestamp: str
+    batch_id: str
+
+
+@dataclass(slots=True)
+class StoredRecord:
+    key: RecordKey
+    fields: Fields
+    deletions: list[Deletion] = field(default_factory=list)
+    has_file: bool = False
+
+    @property
+    def is_live(self) -> bool:
+        return not self.fields["deleted"]
+
+    @property
+    def parent_key(self) -> RecordKey | None:
+        parent = RECORD_TYPES[self.key.record_type].parent
+        return RecordKey(parent.record_type, self.fields[parent.id_field]) if parent else None
+
+
+class ChangedRecord(NamedTuple):
+    revision: int
+    record_type: str
+    fields: Fields
+    has_file: bool
+
+
+HAS_FILE = Record.file_size_bytes.is_not(None)
+
+# All rows travel as one JSON parameter: one statement and one plan for a batch of any size.
+UPSERT_RECORDS = text("""
+    INSERT INTO records (id, owner_id, record_type, parent_id, parent_type, revision,
+                         fields, fields_size_bytes, deleted_at, deletions)
+    SELECT id, :owner_id, record_type, parent_id, parent_type, revision,
+           fields, octet_length(fields::text), CASE WHEN deleted THEN now() END, deletions
+    FROM json_to_recordset(CAST(:rows AS json)) AS pushed (
+        id uuid, record_type text, parent_id uuid, parent_type text, revision bigint,
+        fields json, deleted boolean, deletions json
+    )
+    ON CONFLICT (id, owner_id, record_type) DO UPDATE SET
+        revision = excluded.revision,
+        fields = excluded.fields,
+        fields_size_bytes = excluded.fields_size_bytes,
+        deletions = excluded.deletions,
+        deleted_at = CASE WHEN excluded.deleted_at IS NOT NULL
+                          THEN coalesce(records.deleted_at, excluded.deleted_at) END
+""")
+
+
+def save_records(session: Session, locked_user: User, records: Iterable[StoredRecord]) -> None:
+    """Inserts or updates `records`, giving each its own new revision."""
+    rows = []
+    for revision, record in enumerate(records, start=locked_user.revision + 1):
+        parent_type, parent_id = record.parent_key or (None, None)
+        rows.append(
+            {
+                "id": record.key.id,
+                "record_type": record.key.record_type,
+                "parent_id": parent_id,
+                "parent_type": parent_type,
+                "revision": revision,
+                "fields": record.fields,
+                "deleted": not record.is_live,
+                "deletions": [] if record.is_live else record.deletions,
+            }
+        )
+    session.execute(UPSERT_RECORDS, {"owner_id": locked_user.id, "rows": to_json(rows).decode()})
+    locked_user.revision += len(rows)
+
+
+def load_records(
+    session: Session, owner_id: UUID, keys: Collection[RecordKey]
+) -> dict[RecordKey, StoredRecord]:
+    records = _select_by_ids(session, owner_id, Record.id, keys)
+    return {record.key: record for record in records if record.key in keys}
+
+
+def load_children(
+    session: Session, owner_id: UUID, parent_keys: Collection[RecordKey]
+) -> dict[RecordKey, StoredRecord]:
+    """Returns both live and deleted children."""
+    records = _select_by_ids(session, owner_id, Record.parent_id, parent_keys)
+    return {record.key: record for record in records if record.parent_key in parent_keys}
+
+
+def list_changed_records(
+    session: Session, owner_id: UUID, after_revision: int, max_count: int, max_bytes: int
+) -> Sequence[ChangedRecord]:
+    """Returns the oldest changes, up to and including the one that crosses `max_bytes`."""
+    running_bytes = func.sum(Record.fields_size_bytes).over(order_by=Record.revision)
+    page = (
+        select(
+            Record.revision,
+            Record.record_type,
+            Record.fields,
+            HAS_FILE.label("has_file"),
+            (running_bytes - Record.fields_size_bytes).label("preceding_bytes"),
+        )
+        .where(Record.owner_id == owner_id, Record.revision > after_revision)
+        .order_by(Record.revision)
+        .limit(max_count)
+        .subquery()
+    )
+    rows = session.execute(
+        select(page.c.revision, page.c.record_type, page.c.fields, page.c.has_file)
+        .where(page.c.preceding_bytes < max_bytes)
+        .order_by(page.c.revision)
+    ).all()
+    return [ChangedRecord(*row) for row in rows]
+
+
+def _select_by_ids(
+    session: Session,
+    owner_id: UUID,
+    id_column: InstrumentedAttribute[str | None],
+    keys: Collection[RecordKey],
+) -> list[StoredRecord]:
+    if not keys:
+        return []
+    ids = cast(func.string_to_array(",".join(key.id for key in keys), ","), ARRAY(Uuid))
+    rows = session.execute(
+        select(Record.record_type, Record.fields, Record.deletions, HAS_FILE).where(
+            Record.owner_id == owner_id, id_column == any_(ids)
+        )
+    )
+    return [
+        StoredRecord(
+            RecordKey(record_type, fields["id"]),
+            fields,
+            [Deletion(*deletion) for deletion in deletions],
+            has_file,
+        )
+        for record_type, fields, deletions, has_file in rows
+    ]

@@ -1,0 +1,1 @@
+"""HTTP and WebSocket endpoints. Each one calls a service."""

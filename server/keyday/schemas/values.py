@@ -1,0 +1,77 @@
+"""Field types of the synced records."""
+
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, Field, JsonValue, StrictFloat, StrictInt, StringConstraints
+from pydantic_core import PydanticCustomError, to_json
+
+from keyday.schemas.base import Schema, limit_text
+
+MAX_OLDER_VALUES_BYTES = 64 * 1024
+
+Severity = Literal["minor", "major", "critical"]
+Verdict = Literal["accepted", "accepted_with_defects", "rejected"]
+RoomType = Literal[
+    "kitchen", "living_room", "bedroom", "bathroom", "toilet", "hall", "balcony", "storage", "other"
+]
+ConflictRecordType = Literal[
+    "projects",
+    "rooms",
+    "visits",
+    "defects",
+    "photos",
+    "visitResults",
+    "floorPlans",
+    "meterReadings",
+    "handoverItems",
+    "signatures",
+    "documentExports",
+    "savedDefects",
+    "companyProfiles",
+]
+
+Name = Annotated[str, limit_text(120)]
+Note = Annotated[str, limit_text(1000)]
+CategoryId = Annotated[str, limit_text(40, min_length=1)]
+DefectText = Annotated[str, limit_text(300, min_length=1)]
+DefectLabel = Annotated[str, StringConstraints(pattern=r"^D-[0-9]{1,7}\.[0-9]{1,7}$")]
+ContentHash = Annotated[str, limit_text(64)]
+# The two prefixes are the JPEG and PNG signatures in base64.
+Logo = Annotated[
+    str, StringConstraints(max_length=200_000, pattern=r"^(/9j/|iVBORw0KGg)[A-Za-z0-9+/]*={0,2}$")
+]
+
+Area = Annotated[StrictFloat, Field(gt=0, le=100_000)]
+Measurement = Annotated[StrictFloat, Field(ge=-1e9, le=1e9)]
+ImageDimension = Annotated[StrictInt, Field(ge=1, le=20_000)]
+PartNumber = Annotated[StrictInt, Field(ge=1, le=1000)]
+
+# A fraction of an image's width or height.
+Coordinate = Annotated[StrictFloat, Field(ge=0, le=1)]
+Point = Annotated[list[Coordinate], Field(min_length=2, max_length=2, fail_fast=True)]
+Stroke = Annotated[list[Point], Field(min_length=1, max_length=300, fail_fast=True)]
+
+
+class Translations(Schema):
+    en: Annotated[str, limit_text(300)] = ""
+    ru: Annotated[str, limit_text(300)] = ""
+
+
+class Pin(Schema):
+    x: Coordinate
+    y: Coordinate
+
+
+class MarkupShape(Schema):
+    kind: Literal["arrow", "ellipse", "freehand"]
+    color: Literal["red", "yellow", "blue", "white"]
+    points: Annotated[list[Point], Field(min_length=2, max_length=300, fail_fast=True)]
+
+
+def _check_older_values_size(values: dict[str, JsonValue]) -> dict[str, JsonValue]:
+    if len(to_json(values)) > MAX_OLDER_VALUES_BYTES:
+        raise PydanticCustomError("too_long", "olderValues exceeds MAX_OLDER_VALUES_BYTES")
+    return values
+
+
+OlderValues = Annotated[dict[str, JsonValue], AfterValidator(_check_older_values_size)]
