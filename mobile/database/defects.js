@@ -1,6 +1,8 @@
 import { getCatalogDefect } from "../catalog/catalogDefects";
 import { getReferenceFields } from "../catalog/references";
 import { buildDefectCopyFields } from "../domain/defects";
+import { AppError } from "../domain/errors";
+import { sortRooms } from "../domain/roomOrder";
 import { defectSchema } from "../domain/schemas";
 import { parseValues } from "../domain/validation";
 import { applyEdit, getRecord, insertRecord, listRecords, updateRecord } from "./records";
@@ -39,15 +41,33 @@ export function findOrCreateDefect(database, fields) {
   });
 }
 
-/** Creates another occurrence of `defect` in each of `roomIds`, and returns the new records. */
-export function copyDefect(database, defect, roomIds) {
+export async function requireDefect(database, defectId) {
+  const defect = await getRecord(database, "defects", defectId);
+  if (defect === null) throw new AppError("recordMissing", `defectId=${defectId} is not live`);
+  return defect;
+}
+
+/** Creates another occurrence of a defect in each of `roomIds`, and returns the new records. */
+export function copyDefect(database, defectId, roomIds) {
   return database.write(async (transaction) => {
+    const defect = await requireDefect(transaction, defectId);
     const copies = [];
     for (const roomId of roomIds) {
       copies.push(await createDefect(transaction, { ...buildDefectCopyFields(defect), roomId }));
     }
     return copies;
   });
+}
+
+/** Lists the project's other rooms. `hasDefect` marks those where `defect` is already recorded. */
+export async function listCopyTargets(database, { projectId, roomId, catalogDefectId, text }) {
+  const rooms = await listRecords(database, "rooms", { projectId });
+  const identity = catalogDefectId === null ? { text } : { catalogDefectId };
+  const occurrences = await listRecords(database, "defects", { projectId, ...identity });
+  const occupiedRoomIds = new Set(occurrences.map((occurrence) => occurrence.roomId));
+  return sortRooms(rooms)
+    .filter((room) => room.id !== roomId)
+    .map(({ id, name }) => ({ id, name, hasDefect: occupiedRoomIds.has(id) }));
 }
 
 /** Gives the project's catalog defects the limits of `referenceSet`, except those the user edited. */

@@ -1,8 +1,15 @@
 import { AppError } from "../domain/errors";
 import { MAX_PHOTOS_PER_DEFECT } from "../domain/limits";
 import { insertRecord } from "./records";
-import { updateColumns } from "./rows";
+import { selectRows, updateColumns } from "./rows";
 import { getOpenVisit } from "./visits";
+
+/** Lists the photos of a defect or a draft, oldest first. */
+export function listPhotos(database, defectId) {
+  return selectRows(database, "photos", "defectId = ? AND deleted = 0 ORDER BY takenAt, id", [
+    defectId,
+  ]);
+}
 
 /** Returns the visit that a new photo would belong to and the defect's photo count in it. */
 export function getPhotoUsage(database, defectId) {

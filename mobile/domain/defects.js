@@ -1,5 +1,6 @@
 import { countBy, pick } from "es-toolkit";
 
+import { getCategoryName } from "../catalog/categories";
 import { getReferenceFields } from "../catalog/references";
 import { getUnitLabel } from "../catalog/units";
 import { formatDecimal } from "../utils/numbers";
@@ -63,6 +64,17 @@ export function hasUserInput(defect, rowText) {
 export function formatMeasurement(value, unitId, language) {
   if (value === null) return "";
   return `${formatDecimal(value, language)} ${getUnitLabel(unitId, language)}`.trim();
+}
+
+/** Returns the line under a defect in a list: "7 mm · Left of window", or else its comment. */
+export function formatDefectSummary(defect, language) {
+  const measurement = formatMeasurement(defect.measuredValue, defect.measuredUnit, language);
+  return [measurement, defect.locationNote].filter(Boolean).join(" · ") || defect.comment;
+}
+
+/** Returns "Kitchen · Walls". */
+export function formatDefectPath(room, defect, language) {
+  return `${room.name} · ${getCategoryName(defect.categoryId, language)}`;
 }
 
 /** A catalog defect keeps its text in every language until the user edits it. */

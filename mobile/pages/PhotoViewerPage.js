@@ -1,8 +1,95 @@
+import { clamp } from "es-toolkit";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import PhotoPager from "../components/Photo/PhotoPager";
+import Banner from "../components/ui/Banner";
+import Button from "../components/ui/Button";
+import IconButton from "../components/ui/IconButton";
+import QueryState from "../components/ui/QueryState";
 import Screen from "../components/ui/Screen";
+import { getDefectText } from "../domain/defects";
+import { useDefectPhotos, usePhotoActions } from "../hooks/useDefectPhotos";
+import { colors, spacing } from "../styles/tokens";
+import { formatDateTime } from "../utils/dates";
 
-export default function PhotoViewerPage() {
-  const { t } = useTranslation();
-  return <Screen title={t("appName")} />;
+export default function PhotoViewerPage({ navigation, route }) {
+  const { defectId, photoId } = route.params;
+  const { t, i18n } = useTranslation("photos");
+  const query = useDefectPhotos({ defectId });
+  const { requestDeletion } = usePhotoActions();
+  const [selectedIndex, setSelectedIndex] = useState(null);
+
+  if (!query.data?.photos.length) {
+    return (
+      <Screen closable dark={query.isPending} scroll={false}>
+        {!query.isPending && <QueryState query={query.data ? { data: null } : query} />}
+      </Screen>
+    );
+  }
+
+  const { project, defect, photos } = query.data;
+  const requestedIndex = selectedIndex ?? photos.findIndex(({ id }) => id === photoId);
+  const index = clamp(requestedIndex, 0, photos.length - 1);
+  const photo = photos[index];
+  const position = t("position", { number: index + 1, total: photos.length });
+
+  function handleConfirmDeletion() {
+    if (photos.length === 1) navigation.goBack();
+    else setSelectedIndex(index);
+  }
+
+  const deleteButton = !project.readOnly && (
+    <IconButton
+      icon="trash-outline"
+      label={t("viewer.delete")}
+      color={colors.white}
+      onPress={() => requestDeletion(photo, handleConfirmDeletion)}
+    />
+  );
+
+  return (
+    <Screen
+      dark
+      closable
+      fullWidth
+      scroll={false}
+      title={getDefectText(defect, i18n.language) || t("inspection:custom.title")}
+      subtitle={`${position} · ${formatDateTime(photo.takenAt, i18n.language)}`}
+      actions={deleteButton}
+    >
+      {photo.uploadState === "failed" && (
+        <Banner
+          tone="danger"
+          icon="cloud-offline"
+          message={t("viewer.uploadFailed")}
+          style={styles.banner}
+        />
+      )}
+      <PhotoPager
+        key={photos.length}
+        photos={photos}
+        index={index}
+        missingMessage={t(project.readOnly ? "viewer.notReceived" : "viewer.notDownloaded")}
+        onIndexChange={setSelectedIndex}
+      >
+        {!project.readOnly && (
+          <Button
+            icon="brush-outline"
+            label={t("viewer.markUp")}
+            disabled={photo.localPath === null}
+            onPress={() => navigation.navigate("PhotoMarkup", { photoId: photo.id })}
+            style={styles.markUpButton}
+          />
+        )}
+      </PhotoPager>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Laid over the photo, so that the pager keeps its size during a swipe.
+  banner: { position: "absolute", zIndex: 1, left: spacing.gutter, right: spacing.gutter },
+  markUpButton: { flexGrow: 1 },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { colors, iconSizes, radii, spacing } from "../../styles/tokens";
+import MarkupOverlay from "../Markup/MarkupOverlay";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
@@ -41,6 +42,12 @@ export default function PhotoThumbnail({ photo, size, fit = "cover", label, onPr
             contentFit={fit}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
+          />
+          <MarkupOverlay
+            shapes={photo.markup}
+            width={photo.width}
+            height={photo.height}
+            fit={fit}
           />
         </>
       ) : (
