@@ -32,7 +32,8 @@ function splitNegation(token, index) {
 /** Splits a word with no other reading into two catalog words, such as "watermark". */
 function splitCompound(token, index) {
   const { word, negated } = token;
-  if (listSpellings(word, index).length > 0) return [token];
+  const spellings = listSpellings(word, index);
+  if (spellings.some((spelling) => isKnownWord(spelling.word, index))) return [token];
   for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset += 1) {
     const [head, tail] = [word.slice(0, offset), word.slice(offset)];
     if (index.words.has(head) && isKnownWord(tail, index)) {

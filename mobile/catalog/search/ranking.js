@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 
 const FIELD_WEIGHTS = { text: 1, category: 0.95, synonyms: 0.85, group: 0.7 };
 const SAME_PHRASE_BOOST = 0.15;
-const TEXT_COVERAGE_BOOST = 0.1;
+const SUBJECT_COVERAGE_BOOST = 0.2;
 const FREQUENCY_BOOST = 0.25;
 const MIN_MATCHED_CLAUSE_RATIO = 0.5;
 const MIN_SCORE_RATIO = 0.4;
@@ -29,19 +29,24 @@ function countMatchedClauses(phrase, clauses) {
   );
 }
 
-/** Favours common defects, short texts, and entries that have the query's words in one phrase. */
-function getBoost({ textPhrases, synonymPhrases, frequency }, clauses) {
+/**
+ * Favours common defects, entries with the query's words in one phrase, and entries whose whole
+ * subject is in the query: "door damaged" is about a door before it is about a door seal.
+ */
+function getBoost({ subjects, phrases, frequency }, clauses) {
   const samePhraseCount = Math.max(
     1,
-    ...[...textPhrases, ...synonymPhrases].map((phrase) => countMatchedClauses(phrase, clauses)),
+    ...phrases.map((phrase) => countMatchedClauses(phrase, clauses)),
   );
-  const textCoverage = Math.max(
-    ...textPhrases.map((phrase) => countMatchedClauses(phrase, clauses) / phrase.length),
+  const subjectCoverage = Math.max(
+    ...subjects.map(
+      (subject) => countMatchedClauses(subject, clauses) / Math.max(1, subject.length),
+    ),
   );
   return (
     1 +
     SAME_PHRASE_BOOST * (samePhraseCount - 1) +
-    TEXT_COVERAGE_BOOST * textCoverage +
+    SUBJECT_COVERAGE_BOOST * subjectCoverage +
     FREQUENCY_BOOST * frequency
   );
 }

@@ -16,7 +16,7 @@ function joinTranslations(...translations) {
 }
 
 // A document holds both languages, so a query in either finds the entry.
-function listDocuments(listTerms) {
+function listDocuments(listTerms, symptoms) {
   return CATEGORIES.flatMap((category) =>
     GROUPS_BY_CATEGORY[category.id].flatMap((group, groupIndex) =>
       group.defects.map((defect, defectIndex) => ({
@@ -25,8 +25,14 @@ function listDocuments(listTerms) {
         synonyms: joinTranslations(defect.synonyms),
         category: joinTranslations(category.name),
         group: joinTranslations(group.name, group.synonyms),
-        textPhrases: Object.values(defect.text).map(listTerms),
-        synonymPhrases: joinTranslations(defect.synonyms).split(", ").map(listTerms),
+        // What each text is about: its terms other than symptoms.
+        subjects: Object.values(defect.text).map((text) =>
+          listTerms(text).filter((term) => !symptoms.has(term)),
+        ),
+        phrases: [
+          ...Object.values(defect.text),
+          ...joinTranslations(defect.synonyms).split(", "),
+        ].map(listTerms),
         // From 0 to 1. Categories, groups and defects are each listed commonest first.
         frequency: 1 / (1 + category.order / 8 + groupIndex / 3 + defectIndex / 5),
       })),
@@ -58,13 +64,13 @@ export function buildSearchIndex() {
 
   const documents = new MiniSearch({
     fields: ["text", "synonyms", "category", "group"],
-    storeFields: ["textPhrases", "synonymPhrases", "frequency"],
+    storeFields: ["subjects", "phrases", "frequency"],
     tokenize: (text) => text.split(", ").flatMap(listTerms),
     // Queries arrive as terms, which must not be stemmed a second time.
     searchOptions: { tokenize: (term) => [term] },
   });
-  documents.addAll(listDocuments(listTerms));
   const symptoms = buildThesaurus(SYMPTOMS.map(listTerms));
   const buildingParts = buildThesaurus(BUILDING_PARTS.map(listTerms));
+  documents.addAll(listDocuments(listTerms, symptoms));
   return { documents, symptoms, buildingParts, words, stems: new Set(words.values()) };
 }

@@ -38,15 +38,16 @@ function listCorrections(word, index) {
   return listNeighbours(word, 2, index);
 }
 
-/** Returns the `{ word, weight }` readings of a typed word: itself, completions or corrections. */
-export function listSpellings(typedWord, index) {
+function listVariants(typedWord, index) {
   const completions = listCompletions(typedWord, index);
   if (isKnownWord(typedWord, index)) {
-    return [
-      { word: typedWord, weight: 1 },
-      ...completions.map((word) => ({ word, weight: KNOWN_WORD_COMPLETION_WEIGHT })),
-    ];
+    return completions.map((word) => ({ word, weight: KNOWN_WORD_COMPLETION_WEIGHT }));
   }
   const candidates = completions.length > 0 ? completions : listCorrections(typedWord, index);
   return candidates.map((word) => ({ word, weight: CORRECTION_WEIGHT }));
+}
+
+/** Returns the `{ word, weight }` readings of a typed word: itself, completions or corrections. */
+export function listSpellings(typedWord, index) {
+  return [{ word: typedWord, weight: 1 }, ...listVariants(typedWord, index)];
 }

@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit";
-import snowball from "snowball-stemmers";
+import { newStemmer } from "snowball-stemmers";
 
-const STEMMERS = { en: snowball.newStemmer("english"), ru: snowball.newStemmer("russian") };
+const STEMMERS = { en: newStemmer("english"), ru: newStemmer("russian") };
 const NEGATIVE_PREFIXES = { en: "un", ru: "не" };
 
 // Spelling variants, then phrases whose meaning depends on a stop word.
@@ -11,6 +11,7 @@ const REPLACEMENTS = [
   [/\bout\s+of\s+(level|plumb|square|align)/g, "not $1"],
   [/\b(come|comes|coming|came|pulling|falling|fell)\s+(off|away|apart|out)\b/g, "detached"],
   [/\b(sticks?|sticking|poking)\s+(out|up)\b/g, "protruding"],
+  [/\btouch[\s-]+up/g, "touchup"],
   [/\btoo\s+small\b/g, "undersized"],
   [/\btoo\s+(big|large)\b/g, "oversized"],
 ];
@@ -30,11 +31,12 @@ const STOP_WORDS = createWordSet(`
   our some any all very too quite slightly slight really still yet just only also again keeps
   needs need needed requires required properly correctly fully up out off near next beside round
   several multiple various throughout small big large minor mm cm bedroom lounge master
+  defect defects issue issues problem problems snag snags
   и или а но в во на у с со к ко по из от до за о об при для над около возле рядом через что как
   это он она оно они его ее их же ли бы был была было были есть имеется имеются наличие очень
   слишком сильно немного слегка еще уже все весь вся всей местами постоянно частично требуется
   требует нужна нужно нужен большой большая большие небольшой мелкие множественные мм см спальне
-  спальня гостиной гостиная
+  спальня гостиной гостиная дефект дефекты брак недостаток недостатки проблема проблемы
 `);
 
 function getWordLanguage(word) {

@@ -18,7 +18,7 @@ export const LEVEL = {
     },
     {
       id: "ceiling.leak",
-      text: { en: "Water coming through the ceiling", ru: "Течёт с потолка" },
+      text: { en: "Water coming through the ceiling", ru: "Активная течь с потолка" },
       severity: "critical",
       synonyms: {
         en: "ceiling leak, roof leak, dripping, from flat above, rain",

@@ -1,4 +1,4 @@
-import { HALL_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
+import { HALL_ROOMS, OTHER_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
 
 export const LOFT = {
   id: "loft",
@@ -26,6 +26,7 @@ export const LOFT = {
         ru: "Утеплитель чердака отсутствует или сдвинут",
       },
       severity: "major",
+      roomTypes: OTHER_ROOMS,
       unit: "mm",
       synonyms: {
         en: "gaps, thin, disturbed, batts, not insulated",
@@ -39,6 +40,7 @@ export const LOFT = {
         ru: "Стропила повреждены или не раскреплены",
       },
       severity: "critical",
+      roomTypes: OTHER_ROOMS,
       synonyms: {
         en: "truss cut, rafter cracked, joist, bracing missing, loose straps, rot",
         ru: "балки, фермы, трещина, гниль, связи",
@@ -51,6 +53,7 @@ export const LOFT = {
         ru: "Подкровельная плёнка порвана или чердак сырой",
       },
       severity: "major",
+      roomTypes: OTHER_ROOMS,
       synonyms: {
         en: "felt, membrane, sarking, hole, daylight, condensation, eaves ventilation blocked",
         ru: "мембрана, гидроизоляция кровли, конденсат",

@@ -70,6 +70,7 @@ export const SURFACE = {
       },
       severity: "minor",
       unit: "mm",
+      normIds: ["uk.junction_crack"],
       synonyms: {
         en: "junction, corner, perimeter, truss uplift, uneven line",
         ru: "примыкание, зазор, стык, угол",
@@ -116,7 +117,7 @@ export const SURFACE = {
       id: "ceiling.coving",
       text: {
         en: "Coving cracked, loose or poorly jointed",
-        ru: "Потолочный плинтус отходит или треснул",
+        ru: "Потолочный плинтус треснул, отходит или плохо состыкован",
       },
       severity: "minor",
       finishLevels: FINISHED_ONLY,

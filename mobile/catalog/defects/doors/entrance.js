@@ -103,12 +103,12 @@ export const ENTRANCE = {
     {
       id: "doors.viewer",
       text: {
-        en: "Door viewer, chain, letterbox or number faulty",
-        ru: "Глазок или номер квартиры отсутствует, повреждён",
+        en: "Door viewer, chain or number missing or faulty",
+        ru: "Глазок, цепочка или номер повреждены или отсутствуют",
       },
       severity: "minor",
       synonyms: {
-        en: "peephole, spyhole, letter plate, mail slot, knocker, missing, loose, broken, crooked",
+        en: "letterbox, peephole, spyhole, letter plate, mail slot, knocker, missing, loose, broken, crooked",
         ru: "нет глазка, мутный, цепочка, номерок",
       },
     },

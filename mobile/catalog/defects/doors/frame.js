@@ -107,14 +107,14 @@ export const FRAME = {
       id: "doors.opening",
       text: {
         en: "Doorway crooked or the wrong size",
-        ru: "Дверной проём кривой или не того размера",
+        ru: "Нарушены размеры или геометрия дверного проёма",
       },
       severity: "major",
       finishLevels: UNFINISHED_LEVELS,
       unit: "mm",
       synonyms: {
         en: "opening too narrow, width, height, out of square",
-        ru: "ширина, высота проёма, узкий, геометрия, отклонение",
+        ru: "кривой проём, ширина, высота, узкий, отклонение",
       },
     },
   ],

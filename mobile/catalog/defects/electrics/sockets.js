@@ -36,12 +36,12 @@ export const SOCKETS = {
     },
     {
       id: "electrics.plate_crooked",
-      text: { en: "Socket or switch not level", ru: "Розетка или выключатель стоят криво" },
+      text: { en: "Socket or switch not level", ru: "Перекос розетки или выключателя" },
       severity: "minor",
       finishLevels: FINISHED_ONLY,
       synonyms: {
         en: "crooked faceplate, misaligned, different heights",
-        ru: "перекос рамки, не по уровню, на разной высоте",
+        ru: "стоят криво, перекос рамки, не по уровню, на разной высоте",
       },
     },
     {
@@ -59,7 +59,7 @@ export const SOCKETS = {
       id: "electrics.plate_damaged",
       text: {
         en: "Socket or switch cover broken or missing",
-        ru: "Рамка розетки или выключателя сломана, отсутствует",
+        ru: "Сломана или отсутствует рамка розетки, выключателя",
       },
       severity: "major",
       finishLevels: FINISHED_ONLY,
@@ -117,7 +117,7 @@ export const SOCKETS = {
       id: "electrics.point_position",
       text: {
         en: "Socket or switch in the wrong place",
-        ru: "Розетка или выключатель не на своём месте",
+        ru: "Неверное расположение розетки или выключателя",
       },
       severity: "minor",
       synonyms: {
@@ -129,7 +129,7 @@ export const SOCKETS = {
       id: "electrics.point_height",
       text: {
         en: "Socket or switch too high or too low",
-        ru: "Розетка или выключатель не на той высоте",
+        ru: "Неверная высота установки розетки или выключателя",
       },
       severity: "minor",
       unit: "mm",
@@ -151,7 +151,10 @@ export const SOCKETS = {
     },
     {
       id: "electrics.overheating",
-      text: { en: "Sparking, scorching or electric shock", ru: "Искрит, греется или бьёт током" },
+      text: {
+        en: "Sparking, scorching or electric shock",
+        ru: "Электроточка искрит, греется или бьёт током",
+      },
       severity: "critical",
       finishLevels: ALL_LEVELS,
       synonyms: {

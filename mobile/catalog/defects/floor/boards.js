@@ -1,10 +1,10 @@
-import { DRY_ROOMS, FINISHED_ONLY } from "../../scopes.js";
+import { DECORATED_ROOMS, FINISHED_ONLY } from "../../scopes.js";
 
 export const BOARDS = {
   id: "boards",
   name: { en: "Laminate and wood", ru: "Ламинат и паркет" },
   finishLevels: FINISHED_ONLY,
-  roomTypes: DRY_ROOMS,
+  roomTypes: DECORATED_ROOMS,
   synonyms: {
     en: "hardwood, engineered, parquet, plank, floorboard, timber, LVT",
     ru: "доска, ламели, инженерная, кварцвинил",

@@ -1,10 +1,10 @@
-import { FINISHED_ONLY, PLUMBED_ROOMS, TILED_ROOMS } from "../../scopes.js";
+import { FINISHED_ONLY, PLUMBED_ROOMS, TILED_ROOMS, WET_ROOMS } from "../../scopes.js";
 
 export const TILE = {
   id: "tile",
   name: { en: "Tile", ru: "Плитка" },
   finishLevels: FINISHED_ONLY,
-  roomTypes: TILED_ROOMS,
+  roomTypes: WET_ROOMS,
   synonyms: {
     en: "tiling, porcelain, ceramic, stone, bathroom, marble",
     ru: "напольная, керамогранит, кафель, санузел, мрамор",
@@ -14,12 +14,14 @@ export const TILE = {
       id: "floor.tile_damaged",
       text: { en: "Floor tile cracked or chipped", ru: "Скол или трещина на напольной плитке" },
       severity: "major",
+      roomTypes: TILED_ROOMS,
       synonyms: { en: "broken, scratched", ru: "разбита, царапины, повреждена" },
     },
     {
       id: "floor.tile_hollow",
       text: { en: "Floor tile hollow or loose", ru: "Пустоты под напольной плиткой" },
       severity: "major",
+      roomTypes: TILED_ROOMS,
       normIds: ["ru.floor_tile_bond"],
       synonyms: {
         en: "drummy, rocking, lifting, debonded",
@@ -30,6 +32,7 @@ export const TILE = {
       id: "floor.tile_lippage",
       text: { en: "Step between floor tiles", ru: "Уступ между напольными плитками" },
       severity: "major",
+      roomTypes: TILED_ROOMS,
       unit: "mm",
       normIds: ["ru.floor_tile_step", "uk.floor_tile_step"],
       synonyms: {
@@ -44,6 +47,7 @@ export const TILE = {
         ru: "Затирка на полу выкрошилась или в пятнах",
       },
       severity: "minor",
+      roomTypes: TILED_ROOMS,
       synonyms: {
         en: "gaps, crumbling, not grouted, discoloured, dirty",
         ru: "швы не затёрты, не заполнены, нет затирки, трещины, грязные, цвет",
@@ -53,6 +57,7 @@ export const TILE = {
       id: "floor.tile_joints",
       text: { en: "Floor tile joints uneven", ru: "Разная ширина или смещение швов на полу" },
       severity: "minor",
+      roomTypes: TILED_ROOMS,
       unit: "mm",
       synonyms: {
         en: "grout lines crooked, misaligned, spacing, width varies",

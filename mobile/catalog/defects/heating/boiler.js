@@ -11,7 +11,7 @@ export const BOILER = {
       id: "heating.boiler_faulty",
       text: {
         en: "Boiler or heat pump missing or not working",
-        ru: "Котёл или тепловой насос не работает, отсутствует",
+        ru: "Не работает или отсутствует котёл, тепловой насос",
       },
       severity: "critical",
       synonyms: {

@@ -1,7 +1,7 @@
 import {
   ALL_LEVELS,
+  DRY_ROOMS,
   FINISHED_ONLY,
-  INDOOR_ROOMS,
   SERVICE_ROOMS,
   UNFINISHED_LEVELS,
 } from "../../scopes.js";
@@ -10,7 +10,7 @@ export const PIPES = {
   id: "pipes",
   name: { en: "Heating pipes", ru: "Трубы отопления" },
   finishLevels: ALL_LEVELS,
-  roomTypes: INDOOR_ROOMS,
+  roomTypes: DRY_ROOMS,
   synonyms: { en: "", ru: "стояк, подводка" },
   defects: [
     {
@@ -87,6 +87,7 @@ export const PIPES = {
         ru: "Теплоизоляция труб отопления нарушена",
       },
       severity: "minor",
+      finishLevels: UNFINISHED_LEVELS,
       synonyms: { en: "lagging, not insulated, not lagged", ru: "нет изоляции, утеплитель порван" },
     },
     {

@@ -1,10 +1,10 @@
-import { ALL_LEVELS, INDOOR_ROOMS } from "../../scopes.js";
+import { ALL_LEVELS, DECORATED_ROOMS } from "../../scopes.js";
 
 export const RADIATORS = {
   id: "radiators",
   name: { en: "Radiators", ru: "Радиаторы" },
   finishLevels: ALL_LEVELS,
-  roomTypes: INDOOR_ROOMS,
+  roomTypes: DECORATED_ROOMS,
   synonyms: { en: "", ru: "батарея, прибор отопления" },
   defects: [
     {
@@ -50,10 +50,10 @@ export const RADIATORS = {
     },
     {
       id: "heating.radiator_level",
-      text: { en: "Radiator not level", ru: "Радиатор висит криво" },
+      text: { en: "Radiator not level", ru: "Радиатор установлен не по уровню" },
       severity: "minor",
       unit: "mm",
-      synonyms: { en: "crooked, sloping", ru: "не по уровню, перекос, отклонение от горизонтали" },
+      synonyms: { en: "crooked, sloping", ru: "висит криво, перекос, отклонение от горизонтали" },
     },
     {
       id: "heating.radiator_dirty",

@@ -37,7 +37,7 @@ export const FURNITURE = {
       id: "other.shelf",
       text: {
         en: "Shelf or hanging rail loose or missing",
-        ru: "Полка или штанга не закреплена, отсутствует",
+        ru: "Полки, штанги не закреплены или отсутствуют",
       },
       severity: "minor",
       synonyms: {

@@ -47,7 +47,7 @@ export const KITCHEN = {
       id: "other.cabinet_hardware",
       text: {
         en: "Cabinet handle or hinge loose or missing",
-        ru: "Мебельная ручка или петля шатается, отсутствует",
+        ru: "Мебельные ручки, петли не закреплены или отсутствуют",
       },
       severity: "minor",
       synonyms: {
@@ -133,12 +133,12 @@ export const KITCHEN = {
       id: "other.splashback",
       text: {
         en: "Splashback or upstand damaged or missing",
-        ru: "Кухонный фартук или бортик повреждён, отсутствует",
+        ru: "Кухонный фартук повреждён или отсутствует",
       },
       severity: "minor",
       synonyms: {
         en: "loose, scratched, cracked, gap, not sealed",
-        ru: "стеновая панель, плинтус столешницы отходит",
+        ru: "бортик, стеновая панель, плинтус столешницы отходит",
       },
     },
   ],

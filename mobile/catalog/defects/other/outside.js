@@ -83,7 +83,7 @@ export const OUTSIDE = {
       id: "other.paving",
       text: {
         en: "Path, drive or patio uneven or cracked",
-        ru: "Дорожка, отмостка или крыльцо просели, треснули",
+        ru: "Просадка или трещины дорожки, отмостки, крыльца",
       },
       severity: "minor",
       synonyms: {
@@ -116,7 +116,7 @@ export const OUTSIDE = {
       id: "other.fence",
       text: {
         en: "Fence or gate loose, damaged or missing",
-        ru: "Забор или калитка шатается, повреждены",
+        ru: "Забор, калитка шатаются, повреждены или отсутствуют",
       },
       severity: "minor",
       synonyms: {
@@ -161,7 +161,7 @@ export const OUTSIDE = {
       id: "other.basement",
       text: {
         en: "Basement or storeroom damp or flooded",
-        ru: "Подвал или кладовая сырые, затоплены",
+        ru: "Сырость или вода в подвале, кладовой",
       },
       severity: "major",
       synonyms: {

@@ -1,10 +1,10 @@
-import { HALL_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
+import { OTHER_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
 
 export const STAIRS = {
   id: "stairs",
   name: { en: "Stairs", ru: "Лестница" },
   finishLevels: PLASTERED_LEVELS,
-  roomTypes: HALL_ROOMS,
+  roomTypes: OTHER_ROOMS,
   synonyms: { en: "landing", ru: "" },
   defects: [
     {

@@ -68,7 +68,7 @@ export const BASINS = {
       id: "plumbing.fixture_position",
       text: {
         en: "Toilet, basin or bath badly positioned",
-        ru: "Сантехника установлена не на своём месте",
+        ru: "Неверное расположение унитаза, раковины или ванны",
       },
       severity: "major",
       unit: "mm",

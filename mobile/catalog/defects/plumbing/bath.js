@@ -35,7 +35,7 @@ export const BATH = {
       id: "plumbing.bath_loose",
       text: {
         en: "Bath or shower tray moves or is not level",
-        ru: "Ванна или поддон шатается, стоит не по уровню",
+        ru: "Ванна или поддон стоит неустойчиво либо не по уровню",
       },
       severity: "major",
       synonyms: {

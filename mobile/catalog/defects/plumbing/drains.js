@@ -62,6 +62,7 @@ export const DRAINS = {
       id: "plumbing.drain_fall",
       text: { en: "Waste pipe has no fall", ru: "Нет уклона канализационной трубы" },
       severity: "major",
+      finishLevels: UNFINISHED_LEVELS,
       unit: "mm_per_m",
       synonyms: {
         en: "back fall, wrong slope, sagging, runs uphill",

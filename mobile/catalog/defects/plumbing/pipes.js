@@ -36,8 +36,8 @@ export const PIPES = {
     {
       id: "plumbing.no_hot_water",
       text: {
-        en: "Hot water missing or the wrong temperature",
-        ru: "Нет горячей воды или не та температура",
+        en: "No hot water, or the wrong temperature",
+        ru: "Нет горячей воды или её температура не в норме",
       },
       severity: "major",
       unit: "celsius",
@@ -93,6 +93,7 @@ export const PIPES = {
         ru: "Труба водоснабжения ржавая или повреждена",
       },
       severity: "major",
+      finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "corroded fitting, crushed, hose",
         ru: "коррозия стояка, кранов, перегиб, вмятина, не окрашена",
@@ -105,6 +106,7 @@ export const PIPES = {
         ru: "Нет теплоизоляции или конденсат на трубах",
       },
       severity: "minor",
+      finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "lagging missing, insulation torn, condensation, frozen",
         ru: "изоляция стояка порвана, не утеплены, потеют",

@@ -30,7 +30,7 @@ export const AIR_CONDITIONING = {
       id: "ventilation.ac_provision",
       text: {
         en: "Air conditioner mount or pipe run missing or damaged",
-        ru: "Корзина или трасса кондиционера отсутствует, повреждена",
+        ru: "Повреждена или отсутствует корзина, трасса кондиционера",
       },
       severity: "minor",
       finishLevels: ALL_LEVELS,

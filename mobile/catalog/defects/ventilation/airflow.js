@@ -9,7 +9,10 @@ export const AIRFLOW = {
   defects: [
     {
       id: "ventilation.no_extract",
-      text: { en: "Weak or no airflow at the extract vent", ru: "Слабая тяга или её нет" },
+      text: {
+        en: "Weak or no airflow at the extract vent",
+        ru: "Тяга в вентканале слабая или отсутствует",
+      },
       severity: "major",
       unit: "m_per_s",
       synonyms: {

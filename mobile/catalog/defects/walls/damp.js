@@ -22,13 +22,13 @@ export const DAMP = {
       text: { en: "Mould on the wall", ru: "Плесень на стене" },
       severity: "critical",
       synonyms: {
-        en: "black spots, mildew in corner",
-        ru: "грибок, чёрные точки в углу, биопоражение",
+        en: "black spots, mildew in corner, bathroom",
+        ru: "грибок, чёрные точки в углу, биопоражение, в ванной",
       },
     },
     {
       id: "walls.cold_wall",
-      text: { en: "Cold spot or draught at a wall", ru: "Стена или угол промерзает, продувается" },
+      text: { en: "Cold spot or draught at a wall", ru: "Промерзание или продувание стены, угла" },
       severity: "major",
       unit: "celsius",
       synonyms: {
@@ -40,6 +40,7 @@ export const DAMP = {
       id: "walls.salt_stains",
       text: { en: "Salt or rust stains on the wall", ru: "Высолы или ржавые пятна на стене" },
       severity: "minor",
+      finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "efflorescence, white deposit, brown or yellow marks",
         ru: "белый налёт, соль, ржавчина, жёлтые, масляные пятна",

@@ -37,7 +37,7 @@ export const MASONRY = {
         ru: "Щель в примыкании стены",
       },
       severity: "major",
-      finishLevels: ALL_LEVELS,
+      finishLevels: UNFINISHED_LEVELS,
       unit: "mm",
       synonyms: {
         en: "open junction, partition not sealed, head of wall, party wall",

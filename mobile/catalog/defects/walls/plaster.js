@@ -25,7 +25,7 @@ export const PLASTER = {
       unit: "mm",
       synonyms: {
         en: "cracked wall, hairline, crazing, shrinkage, settlement, above door or window, settling",
-        ru: "трещины на стене, усадочные, волосяные, паутинка, над проёмом, усадка",
+        ru: "трещины на стене, усадочные, волосяные, паутинка, над проёмом, усадка, трещина над дверью, над окном",
       },
     },
     {

@@ -1,4 +1,11 @@
-import { FINISHED_ONLY, INDOOR_ROOMS, PLASTERED_LEVELS, PLUMBED_ROOMS } from "../../scopes.js";
+import {
+  FINISHED_ONLY,
+  INDOOR_ROOMS,
+  LIVING_ROOMS,
+  PLASTERED_LEVELS,
+  PLUMBED_ROOMS,
+  WET_ROOMS,
+} from "../../scopes.js";
 
 export const PLASTERBOARD = {
   id: "plasterboard",
@@ -80,7 +87,7 @@ export const PLASTERBOARD = {
         ru: "Обшивка не влагостойкая или не огнестойкая",
       },
       severity: "major",
-      roomTypes: PLUMBED_ROOMS,
+      roomTypes: WET_ROOMS,
       synonyms: {
         en: "not moisture resistant, backer board, shower wall not tanked, fireboard",
         ru: "обычный гипсокартон вместо влагостойкого, ГКЛВ",
@@ -90,10 +97,11 @@ export const PLASTERBOARD = {
       id: "walls.panelling",
       text: {
         en: "Wall panelling or moulding loose or damaged",
-        ru: "Стеновые панели или молдинги отходят, повреждены",
+        ru: "Стеновые панели, молдинги отходят или повреждены",
       },
       severity: "minor",
       finishLevels: FINISHED_ONLY,
+      roomTypes: LIVING_ROOMS,
       synonyms: {
         en: "paneling, wainscot, dado, shower wall panel, gap, scratched",
         ru: "вагонка, декоративные рейки, щели, царапины",

@@ -1,10 +1,10 @@
-import { FINISHED_ONLY, PLUMBED_ROOMS } from "../../scopes.js";
+import { FINISHED_ONLY, PLUMBED_ROOMS, WET_ROOMS } from "../../scopes.js";
 
 export const TILE = {
   id: "tile",
   name: { en: "Tile", ru: "Плитка" },
   finishLevels: FINISHED_ONLY,
-  roomTypes: PLUMBED_ROOMS,
+  roomTypes: WET_ROOMS,
   synonyms: {
     en: "tiling, splashback, bathroom, shower, kitchen",
     ru: "настенная, кафель, керамогранит, облицовка, фартук, санузел",
@@ -14,6 +14,7 @@ export const TILE = {
       id: "walls.tile_damaged",
       text: { en: "Wall tile cracked or chipped", ru: "Скол или трещина на настенной плитке" },
       severity: "major",
+      roomTypes: PLUMBED_ROOMS,
       synonyms: {
         en: "broken, scratched glaze, drilled",
         ru: "разбита, царапины, повреждена глазурь",
@@ -23,6 +24,7 @@ export const TILE = {
       id: "walls.tile_hollow",
       text: { en: "Wall tile loose or hollow", ru: "Пустоты под настенной плиткой" },
       severity: "major",
+      roomTypes: PLUMBED_ROOMS,
       synonyms: {
         en: "drummy, debonded, falling off",
         ru: "бухтит, отслоение, отходит, отваливается, простукивание",
@@ -32,6 +34,7 @@ export const TILE = {
       id: "walls.grout_missing",
       text: { en: "Wall grout missing or cracked", ru: "Затирка на стене выпала или отсутствует" },
       severity: "minor",
+      roomTypes: PLUMBED_ROOMS,
       normIds: ["ru.wall_grout"],
       synonyms: {
         en: "gaps, holes, crumbling, not grouted, regrout",
@@ -73,6 +76,7 @@ export const TILE = {
       id: "walls.grout_smears",
       text: { en: "Grout smeared or discoloured", ru: "Плитка испачкана затиркой или клеем" },
       severity: "minor",
+      roomTypes: PLUMBED_ROOMS,
       synonyms: {
         en: "dirty tiles, haze, adhesive residue, messy, stained, paint",
         ru: "грязная, разводы, пятна, разный цвет затирки, неаккуратно",

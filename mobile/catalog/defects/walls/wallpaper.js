@@ -1,10 +1,10 @@
-import { DRY_ROOMS, FINISHED_ONLY } from "../../scopes.js";
+import { DECORATED_ROOMS, FINISHED_ONLY } from "../../scopes.js";
 
 export const WALLPAPER = {
   id: "wallpaper",
   name: { en: "Wallpaper", ru: "Обои" },
   finishLevels: FINISHED_ONLY,
-  roomTypes: DRY_ROOMS,
+  roomTypes: DECORATED_ROOMS,
   synonyms: {
     en: "paper, wallcovering",
     ru: "обойное полотно, оклейка, поклейка, флизелин, стеклохолст",

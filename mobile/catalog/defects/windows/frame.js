@@ -1,4 +1,4 @@
-import { ALL_LEVELS, ALL_ROOMS, GLAZED_ROOMS } from "../../scopes.js";
+import { ALL_LEVELS, ALL_ROOMS, GLAZED_ROOMS, UNFINISHED_LEVELS } from "../../scopes.js";
 
 export const FRAME = {
   id: "frame",
@@ -102,6 +102,7 @@ export const FRAME = {
       id: "windows.frame_loose",
       text: { en: "Window frame not securely fixed", ru: "Оконный блок не закреплён" },
       severity: "critical",
+      finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "loose, moves, fixings missing, rattles",
         ru: "рама шатается, не хватает анкеров, крепежа, пластин",

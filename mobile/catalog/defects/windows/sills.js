@@ -1,10 +1,10 @@
-import { ALL_LEVELS, GLAZED_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
+import { ALL_LEVELS, GLAZED_ROOMS, HABITABLE_ROOMS, PLASTERED_LEVELS } from "../../scopes.js";
 
 export const SILLS = {
   id: "sills",
   name: { en: "Sills and reveals", ru: "Подоконник, откосы и отлив" },
   finishLevels: PLASTERED_LEVELS,
-  roomTypes: GLAZED_ROOMS,
+  roomTypes: HABITABLE_ROOMS,
   synonyms: { en: "", ru: "" },
   defects: [
     {
@@ -74,6 +74,7 @@ export const SILLS = {
       text: { en: "Outside sill loose or missing", ru: "Отлив не закреплён или отсутствует" },
       severity: "major",
       finishLevels: ALL_LEVELS,
+      roomTypes: GLAZED_ROOMS,
       synonyms: {
         en: "external flashing, drip cap, rattles, not sealed",
         ru: "наружный водоотлив болтается, гремит, щель, не загерметизирован",
@@ -87,6 +88,7 @@ export const SILLS = {
       },
       severity: "minor",
       finishLevels: ALL_LEVELS,
+      roomTypes: GLAZED_ROOMS,
       synonyms: {
         en: "external stone sill chipped, cracked, dented, back fall",
         ru: "наружный водоотлив погнут, царапины, в растворе, контруклон, короткий",
