@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Screen from "../components/ui/Screen";
+import HistoryScreen from "../components/Document/HistoryScreen";
 
-export default function DocumentHistoryPage() {
-  const { t } = useTranslation();
-  return <Screen title={t("appName")} />;
+export default function DocumentHistoryPage({ route }) {
+  const { t } = useTranslation("documents");
+  return <HistoryScreen projectId={route.params.projectId} title={t("history.title")} />;
 }
