@@ -29,7 +29,7 @@ export async function addMissingResults(transaction, { id: visitId, projectId, o
   const now = transaction.getNow();
   const rows = defects.map(({ id: defectId, status }) => {
     const values = parseValues(visitResultSchema, { visitId, defectId, previousStatus: status });
-    return applyEdit({ id: getResultId(values), ownerId, projectId, localVersion: 0 }, values, now);
+    return applyEdit({ id: getResultId(values), ownerId, projectId }, values, now);
   });
   await upsertRows(transaction, "visitResults", rows);
 }
