@@ -29,7 +29,7 @@ const STOP_WORDS = createWordSet(`
   a an the and or but of in on at to from by for with into onto as it its this that there is are
   was were be been being has have had do does did will would can when where while than then so my
   our some any all very too quite slightly slight really still yet just only also again keeps
-  needs need needed requires required properly correctly fully up out off near next beside round
+  needs need needed requires required properly correctly fully up out off near next beside round behind
   several multiple various throughout small big large minor mm cm bedroom lounge master
   defect defects issue issues problem problems snag snags
   и или а но в во на у с со к ко по из от до за о об при для над около возле рядом через что как

@@ -34,7 +34,7 @@ export const HARDWARE = {
       finishLevels: ALL_LEVELS,
       normIds: ["uk.door_installation"],
       synonyms: {
-        en: "key won't turn, lock not working, broken, bathroom privacy thumb turn, bolt, won't unlock, keyhole",
+        en: "key won't turn, lock not working, broken, bathroom privacy thumb turn, bolt, won't unlock, keyhole, fitted upside down",
         ru: "замок не работает, не закрывается, ключ не поворачивается, задвижка, ночная, завёртка, ригель, личинка, щеколда, регулировка",
       },
     },

@@ -109,8 +109,8 @@ export const SCREED = {
       severity: "critical",
       finishLevels: SHELL_ONLY,
       synonyms: {
-        en: "reinforcement, structural, hole, spalling",
-        ru: "перекрытие, торчит, оголена, скол, сквозное отверстие",
+        en: "reinforcement, structural, hole, spalling, lifting eyes",
+        ru: "перекрытие, торчит, оголена, скол, сквозное отверстие, монтажные петли не срезаны",
       },
     },
   ],

@@ -25,7 +25,7 @@ export const SKIRTING = {
       unit: "mm",
       normIds: ["ru.skirting_gap"],
       synonyms: {
-        en: "skirting board caulk cracked, not caulked, not sealed",
+        en: "skirting board caulk cracked, not caulked, not sealed, bowed",
         ru: "щель, не прилегает, неплотное примыкание",
       },
     },

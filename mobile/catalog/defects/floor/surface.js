@@ -1,4 +1,11 @@
-import { ALL_LEVELS, ALL_ROOMS, DRY_ROOMS, FINISHED_ONLY, HABITABLE_ROOMS } from "../../scopes.js";
+import {
+  ALL_LEVELS,
+  ALL_ROOMS,
+  DRY_ROOMS,
+  FINISHED_ONLY,
+  HABITABLE_ROOMS,
+  OTHER_ROOMS,
+} from "../../scopes.js";
 
 export const SURFACE = {
   id: "surface",
@@ -47,7 +54,7 @@ export const SURFACE = {
       roomTypes: DRY_ROOMS,
       synonyms: {
         en: "bouncy, springy, spongy, soft spot, loose floorboard, laminate moves, joists",
-        ru: "ламинат играет, пружинит, проминается, ходит, пустоты",
+        ru: "ламинат играет, пружинит, проминается, ходит, пустоты, проваливается",
       },
     },
     {
@@ -130,6 +137,20 @@ export const SURFACE = {
       severity: "major",
       roomTypes: DRY_ROOMS,
       synonyms: { en: "protruding staples, sharp under carpet", ru: "крепёж выступает" },
+    },
+    {
+      id: "floor.joists",
+      text: {
+        en: "Floor joists cut, cracked or unsupported",
+        ru: "Лаги или балки пола повреждены, не имеют опоры",
+      },
+      severity: "critical",
+      finishLevels: ALL_LEVELS,
+      roomTypes: OTHER_ROOMS,
+      synonyms: {
+        en: "notched, hanger missing, beam, rotten",
+        ru: "пропилены, трещина, гниль, прогиб",
+      },
     },
   ],
 };

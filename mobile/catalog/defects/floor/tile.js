@@ -36,7 +36,7 @@ export const TILE = {
       unit: "mm",
       normIds: ["ru.floor_tile_step", "uk.floor_tile_step"],
       synonyms: {
-        en: "lippage, uneven, raised edge, proud, trip",
+        en: "lippage, uneven, raised edge, proud, trip, lipping",
         ru: "перепад, ступенька, выступает",
       },
     },

@@ -44,7 +44,10 @@ export const PIPES = {
       },
       severity: "critical",
       normIds: ["uk.services_tested"],
-      synonyms: { en: "dripping joint, fitting", ru: "протечка стояка, соединения, гребёнки" },
+      synonyms: {
+        en: "dripping joint, fitting, burst",
+        ru: "протечка стояка, соединения, гребёнки, прорвало, прорыв",
+      },
     },
     {
       id: "heating.pipe_paint",

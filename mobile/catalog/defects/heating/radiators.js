@@ -98,7 +98,7 @@ export const RADIATORS = {
       unit: "mm",
       synonyms: {
         en: "too close to wall, floor or sill, off centre, wrong place, clearance",
-        ru: "расстояние до пола, стены, подоконника, вплотную, не по центру окна, смещён",
+        ru: "расстояние до пола, стены, подоконника, вплотную, не по центру окна, смещён, упирается",
       },
     },
   ],

@@ -77,6 +77,15 @@ export const KITCHEN = {
       },
     },
     {
+      id: "other.cabinet_shade",
+      text: {
+        en: "Cabinet fronts differ in colour or style",
+        ru: "Фасады отличаются по цвету или модели",
+      },
+      severity: "minor",
+      synonyms: { en: "mismatched doors, wrong kitchen, shade", ru: "разнотон, другой оттенок" },
+    },
+    {
       id: "other.plinth",
       text: {
         en: "Kitchen plinth loose, damaged or missing",

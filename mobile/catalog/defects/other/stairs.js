@@ -33,7 +33,7 @@ export const STAIRS = {
       },
       severity: "minor",
       synonyms: {
-        en: "tread, nosing, stringer, newel, spindles, handrail chipped, cracked, scratched, rough, paint, splinters",
+        en: "tread, nosing, stringer, newel, spindles, handrail chipped, cracked, scratched, rough, paint, splinters, cracked step",
         ru: "сколы, трещины, царапины на ступенях, перилах, не окрашена",
       },
     },

@@ -5,7 +5,7 @@ export const BASINS = {
   name: { en: "Basin and sink", ru: "Раковина и мойка" },
   finishLevels: FINISHED_ONLY,
   roomTypes: PLUMBED_ROOMS,
-  synonyms: { en: "sanitaryware", ru: "умывальник, санфаянс" },
+  synonyms: { en: "sanitaryware, bathroom, kitchen", ru: "умывальник, санфаянс, санузел, кухня" },
   defects: [
     {
       id: "plumbing.basin_damaged",

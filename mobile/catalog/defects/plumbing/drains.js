@@ -5,7 +5,7 @@ export const DRAINS = {
   name: { en: "Drains", ru: "Канализация" },
   finishLevels: ALL_LEVELS,
   roomTypes: PLUMBED_ROOMS,
-  synonyms: { en: "waste", ru: "слив, водоотведение" },
+  synonyms: { en: "waste, bathroom, kitchen", ru: "слив, водоотведение, санузел, кухня" },
   defects: [
     {
       id: "plumbing.waste_leak",
@@ -23,8 +23,8 @@ export const DRAINS = {
       text: { en: "Drain slow or blocked", ru: "Вода плохо уходит, засор" },
       severity: "major",
       synonyms: {
-        en: "sink, basin, bath or shower not draining, clogged, gurgling, backing up",
-        ru: "забит слив раковины, ванны, душа, медленно, булькает, не сливается",
+        en: "sink, basin, bath or shower not draining, clogged, gurgling, backing up, won't empty",
+        ru: "забит слив раковины, ванны, душа, медленно, булькает, не сливается, канализация не работает",
       },
     },
     {
@@ -32,7 +32,7 @@ export const DRAINS = {
       text: { en: "Smell from the drains", ru: "Запах канализации" },
       severity: "major",
       synonyms: {
-        en: "sewer gas, sewage, foul odour in bathroom, dry trap",
+        en: "sewer gas, sewage, foul odour in bathroom, dry trap, sink or shower smells",
         ru: "пахнет стоками, воняет в санузле, гидрозатвор",
       },
     },

@@ -21,7 +21,7 @@ export const PIPES = {
       normIds: ["uk.services_tested"],
       synonyms: {
         en: "dripping joint, fitting, stopcock, burst, flexible hose, riser, meter",
-        ru: "протечка стояка, соединения, фитинга, подводки, счётчика, капает, лужа, свищ, резьба, прокладка",
+        ru: "протечка стояка, соединения, фитинга, подводки, счётчика, капает, лужа, свищ, резьба, прокладка, прорвало, прорыв",
       },
     },
     {
@@ -82,8 +82,8 @@ export const PIPES = {
       text: { en: "Pipes loose or crooked", ru: "Трубы не закреплены или идут криво" },
       severity: "minor",
       synonyms: {
-        en: "not clipped, unsupported, brackets missing, untidy pipework, exposed",
-        ru: "нет хомутов, креплений, стояк шатается, отклонение от вертикали",
+        en: "not clipped, unsupported, brackets missing, untidy pipework, exposed, waste or drain pipe",
+        ru: "нет хомутов, креплений, стояк шатается, отклонение от вертикали, канализационная труба",
       },
     },
     {

@@ -5,7 +5,7 @@ export const TOILET = {
   name: { en: "Toilet", ru: "Унитаз" },
   finishLevels: FINISHED_ONLY,
   roomTypes: WET_ROOMS,
-  synonyms: { en: "", ru: "" },
+  synonyms: { en: "bathroom", ru: "санузел" },
   defects: [
     {
       id: "plumbing.toilet_loose",

@@ -34,7 +34,7 @@ export const FANS = {
       },
       severity: "minor",
       synonyms: {
-        en: "runs constantly, won't turn off, overrun, humidistat, boost",
+        en: "runs constantly, won't turn off, overrun, humidistat, boost, stays on",
         ru: "не выключается, датчик влажности",
       },
     },

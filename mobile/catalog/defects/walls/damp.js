@@ -13,8 +13,8 @@ export const DAMP = {
       severity: "major",
       unit: "percent",
       synonyms: {
-        en: "wet, moisture, water stain, rising damp, water ingress, leak, tide mark",
-        ru: "сырая стена, намокание, влага, потёки, разводы, течёт фасад",
+        en: "wet, moisture, water stain, rising damp, water ingress, leak, tide mark, corner",
+        ru: "сырая стена, намокание, влага, потёки, разводы, течёт фасад, сырой угол",
       },
     },
     {

@@ -17,8 +17,8 @@ export const MASONRY = {
       finishLevels: ALL_LEVELS,
       unit: "mm",
       synonyms: {
-        en: "structural, diagonal, stepped, subsidence, movement, load-bearing, cracked concrete",
-        ru: "трещина в кладке, в монолите, несущая, наружная стена, диагональная, раскрытие, газоблок, газобетон, осадка дома",
+        en: "structural, diagonal, stepped, subsidence, movement, load-bearing, cracked concrete, foundation",
+        ru: "трещина в кладке, в монолите, несущая, наружная стена, диагональная, раскрытие, газоблок, газобетон, осадка дома, фундамент",
       },
     },
     {

@@ -150,7 +150,7 @@ export const PLASTER = {
       },
       severity: "minor",
       synonyms: {
-        en: "gap around pipework, penetration not sealed, chase, make good, oversized cut-out",
+        en: "gap around pipework, penetration not sealed, chase, make good, oversized cut-out, hole behind toilet or sink",
         ru: "дыра вокруг трубы, проход коммуникаций, технологические отверстия, штраба, заделка",
       },
     },

@@ -4,6 +4,7 @@ import {
   LIVING_ROOMS,
   PLASTERED_LEVELS,
   PLUMBED_ROOMS,
+  UNFINISHED_LEVELS,
   WET_ROOMS,
 } from "../../scopes.js";
 
@@ -51,6 +52,19 @@ export const PLASTERBOARD = {
       synonyms: {
         en: "wobbly wall, flexes, loose board, flimsy, creaks, rattles",
         ru: "зыбкая стена, не закреплена, играет",
+      },
+    },
+    {
+      id: "walls.framing",
+      text: {
+        en: "Wall framing missing, cut or badly fixed",
+        ru: "Каркас перегородки собран с нарушениями",
+      },
+      severity: "major",
+      finishLevels: UNFINISHED_LEVELS,
+      synonyms: {
+        en: "studs, noggins, blocking, timber frame, spacing, bowed",
+        ru: "шаг стоек, профиль не закреплён, нет закладных",
       },
     },
     {

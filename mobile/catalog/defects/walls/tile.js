@@ -37,7 +37,7 @@ export const TILE = {
       roomTypes: PLUMBED_ROOMS,
       normIds: ["ru.wall_grout"],
       synonyms: {
-        en: "gaps, holes, crumbling, not grouted, regrout",
+        en: "gaps, holes, crumbling, not grouted, regrout, gaps between tiles",
         ru: "швы не затёрты, не заполнены, пропуски, трещины, выкрашивается",
       },
     },
@@ -47,7 +47,7 @@ export const TILE = {
       severity: "minor",
       unit: "mm",
       synonyms: {
-        en: "lippage, proud, not flush, sticking out, uneven",
+        en: "lippage, proud, not flush, sticking out, uneven, lipping",
         ru: "перепад, ступенька, выступает, неровно",
       },
     },
@@ -78,8 +78,8 @@ export const TILE = {
       severity: "minor",
       roomTypes: PLUMBED_ROOMS,
       synonyms: {
-        en: "dirty tiles, haze, adhesive residue, messy, stained, paint",
-        ru: "грязная, разводы, пятна, разный цвет затирки, неаккуратно",
+        en: "dirty tiles, haze, adhesive residue, messy, stained, paint, spacers left in joints",
+        ru: "грязная, разводы, пятна, разный цвет затирки, неаккуратно, видны крестики",
       },
     },
     {

@@ -74,6 +74,15 @@ export const WALLPAPER = {
       synonyms: { en: "grit, debris, bumps", ru: "бугорки, мусор, песок, просвечивает основание" },
     },
     {
+      id: "walls.wallpaper_missing",
+      text: { en: "Part of the wall not papered", ru: "Участок стены не оклеен обоями" },
+      severity: "minor",
+      synonyms: {
+        en: "wallpaper missing, unfinished",
+        ru: "нет обоев, не поклеены, за радиатором",
+      },
+    },
+    {
       id: "walls.wallpaper_corner_overlap",
       text: { en: "Wallpaper overlaps on an outside corner", ru: "Нахлёст обоев на внешнем углу" },
       severity: "minor",

@@ -104,8 +104,8 @@ export const FRAME = {
       severity: "critical",
       finishLevels: UNFINISHED_LEVELS,
       synonyms: {
-        en: "loose, moves, fixings missing, rattles",
-        ru: "рама шатается, не хватает анкеров, крепежа, пластин",
+        en: "loose, moves, fixings missing, rattles, packers",
+        ru: "рама шатается, не хватает анкеров, крепежа, пластин, нет подставочного профиля, опорных колодок",
       },
     },
     {

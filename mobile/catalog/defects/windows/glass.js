@@ -93,7 +93,7 @@ export const GLASS = {
       },
       severity: "major",
       synonyms: {
-        en: "wrong glass, window not fitted, not frosted, obscure, not toughened, tempered, safety mark, triple, size, clear glass in bathroom, window missing",
+        en: "wrong glass, window not fitted, not frosted, obscure, not toughened, tempered, safety mark, triple, size, clear glass in bathroom, window missing, fitted upside down",
         ru: "нет окна, однокамерный вместо двухкамерного, не соответствует договору, другой размер, не закалённое",
       },
     },

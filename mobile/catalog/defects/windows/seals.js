@@ -55,7 +55,7 @@ export const SEALS = {
       finishLevels: UNFINISHED_LEVELS,
       synonyms: {
         en: "expanding foam missing, installation joint, not insulated",
-        ru: "монтажная пена, не запенено, щели, пропуски, пена разрушается",
+        ru: "монтажная пена, не запенено, щели, пропуски, пена разрушается, не удалены монтажные клинья, излишки пены не обрезаны",
       },
     },
     {
