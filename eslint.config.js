@@ -113,8 +113,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    // Playwright names a fixture's callback `use`, which this rule takes for React's hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
   },
 ]);

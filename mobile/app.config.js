@@ -87,7 +87,8 @@ module.exports = {
       },
     ],
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // This plugin's backup rules would leave the database and photos behind on a new phone.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-splash-screen",
       {

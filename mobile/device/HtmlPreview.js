@@ -1,5 +1,8 @@
 import { WebView } from "react-native-webview";
 
+// iOS would turn serial and contract numbers into phone links.
+const DATA_DETECTOR_TYPES = ["none"];
+
 export default function HtmlPreview({ html, style, accessibilityLabel, onLoad }) {
   return (
     <WebView
@@ -7,7 +10,7 @@ export default function HtmlPreview({ html, style, accessibilityLabel, onLoad })
       containerStyle={style}
       accessibilityLabel={accessibilityLabel}
       javaScriptEnabled={false}
-      dataDetectorTypes={["none"]}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       textZoom={100}
       onLoad={onLoad}
     />
