@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { createQueryClient } from "../context/queryClient";
 import { createStore } from "../context/store";
+import { dropOrphanedToken } from "../context/store/sessionSlice";
 import { openDatabase } from "../database/connection";
 import { cleanUpStorage } from "../database/maintenance";
 import { readSettings } from "../database/settings";
@@ -19,11 +20,9 @@ async function createRuntime(deviceServices) {
   const savedSettings = await readSettings(database);
   await i18n.changeLanguage(resolveLanguage(savedSettings.language, languageCodes));
 
-  return {
-    database,
-    store: createStore({ database, deviceServices, savedSettings }),
-    queryClient: createQueryClient(database),
-  };
+  const store = createStore({ database, deviceServices, savedSettings });
+  await store.dispatch(dropOrphanedToken());
+  return { database, store, queryClient: createQueryClient(database) };
 }
 
 /** Loads the fonts and opens the database. `runtime` is null until both are ready. */

@@ -1,8 +1,8 @@
-import { useMemo } from "react";
+import { use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
-import { useToast as useToastContainer } from "react-native-toast-notifications";
 
+import { ToastContext } from "../context/ToastContext";
 import { AppError } from "../domain/errors";
 import { durationsMs } from "../styles/tokens";
 import { useDeviceServices } from "./useDeviceServices";
@@ -13,14 +13,14 @@ import { useDeviceServices } from "./useDeviceServices";
  */
 export function useToast() {
   const { t } = useTranslation("errors");
-  const toastContainer = useToastContainer();
+  const containerRef = use(ToastContext);
   const { crashReporter } = useDeviceServices();
 
   return useMemo(() => {
     function showToast(message, type = "normal") {
       const duration = type === "danger" ? durationsMs.errorToast : durationsMs.toast;
-      toastContainer.hideAll();
-      toastContainer.show(message, { type, duration });
+      containerRef.current?.hideAll();
+      containerRef.current?.show(message, { type, duration });
       AccessibilityInfo.announceForAccessibility(message);
     }
 
@@ -34,5 +34,5 @@ export function useToast() {
     }
 
     return { showToast, showError };
-  }, [crashReporter, t, toastContainer]);
+  }, [containerRef, crashReporter, t]);
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import ProjectList from "../components/Project/ProjectList";
+import SyncButton from "../components/Sync/SyncButton";
 import EmptyState from "../components/ui/EmptyState";
 import FilterChips from "../components/ui/FilterChips";
 import FloatingButton from "../components/ui/FloatingButton";
@@ -61,7 +62,7 @@ export default function ProjectsPage({ navigation }) {
   }
 
   return (
-    <Screen tab scroll={false} title={t("common:tabs.projects")}>
+    <Screen tab scroll={false} title={t("common:tabs.projects")} actions={<SyncButton />}>
       <QueryState query={query}>{renderContent}</QueryState>
     </Screen>
   );

@@ -1,8 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import AccountCard from "../components/Account/AccountCard";
+import AccountSection from "../components/Account/AccountSection";
 import LanguageRow from "../components/Settings/LanguageRow";
 import SignerNameSheet from "../components/Settings/SignerNameSheet";
+import ConflictBanner from "../components/Sync/ConflictBanner";
+import LastSyncRow from "../components/Sync/LastSyncRow";
 import AppText from "../components/ui/AppText";
 import ListCard from "../components/ui/ListCard";
 import ListRow from "../components/ui/ListRow";
@@ -19,6 +23,8 @@ export default function SettingsPage({ navigation }) {
 
   return (
     <Screen tab title={t("common:tabs.settings")}>
+      <AccountCard />
+      <ConflictBanner />
       <Section title={t("sections.documents")}>
         <ListCard>
           <ListRow
@@ -36,6 +42,7 @@ export default function SettingsPage({ navigation }) {
       </Section>
       <Section title={t("sections.phone")}>
         <ListCard>
+          <LastSyncRow />
           <LanguageRow />
           <ListRow
             icon="bookmark-outline"
@@ -50,6 +57,7 @@ export default function SettingsPage({ navigation }) {
           />
         </ListCard>
       </Section>
+      <AccountSection />
       <AppText variant="caption" muted align="center">
         {t("version", { version })}
       </AppText>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProjectActions } from "../../hooks/useProjectActions";
+import ConflictBanner from "../Sync/ConflictBanner";
 import ActionSheet from "../ui/ActionSheet";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
@@ -92,6 +93,7 @@ export default function ProjectOverview({ project, rooms }) {
       footer={footer}
     >
       {readOnly && <ReadOnlyBanner />}
+      <ConflictBanner projectId={projectId} />
       <ProjectSummaryCard
         project={project}
         onChangeStatus={(status) => changeStatus(projectId, status)}

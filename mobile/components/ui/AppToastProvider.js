@@ -1,6 +1,9 @@
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ToastProvider } from "react-native-toast-notifications";
+import ToastContainer from "react-native-toast-notifications";
 
+import { ToastContext } from "../../context/ToastContext";
 import { sizes } from "../../styles/tokens";
 import Toast from "./Toast";
 
@@ -8,12 +11,26 @@ function renderToast({ message, type }) {
   return <Toast message={message} type={type} />;
 }
 
-/** Shows toasts below the header, where they cover no footer button, sheet or keyboard. */
+/** Shows toasts below the header, clear of footers and the keyboard. Touches pass through them. */
 export default function AppToastProvider({ children }) {
   const insets = useSafeAreaInsets();
+  const containerRef = useRef(null);
   return (
-    <ToastProvider placement="top" offsetTop={insets.top + sizes.header} renderToast={renderToast}>
+    <ToastContext value={containerRef}>
       {children}
-    </ToastProvider>
+      <View testID="toast-layer" style={[StyleSheet.absoluteFill, styles.layer]}>
+        <ToastContainer
+          ref={containerRef}
+          placement="top"
+          offsetTop={insets.top + sizes.header}
+          swipeEnabled={false}
+          renderToast={renderToast}
+        />
+      </View>
+    </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "none" },
+});

@@ -25,7 +25,6 @@ export default function Toast({ message, type = "normal" }) {
 const styles = StyleSheet.create({
   toast: {
     ...shadows.toast,
-    pointerEvents: "none",
     maxWidth: sizes.maxContentWidth,
     flexDirection: "row",
     alignItems: "center",
