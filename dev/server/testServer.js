@@ -24,6 +24,10 @@ function connectTestServer(controlUrl) {
     /** Does to one account what `keyday-change-epoch` does after a restored backup. */
     changeEpoch: (userId) => sendCommand(controlUrl, "change-epoch", { userId }),
     expireShares: (userId) => sendCommand(controlUrl, "expire-shares", { userId }),
+    /** Ends the API with SIGKILL. `startApi` starts it again on the same port. */
+    killApi: () => sendCommand(controlUrl, "kill-api"),
+    startApi: () => sendCommand(controlUrl, "start-api"),
+    stopWorker: () => sendCommand(controlUrl, "stop-worker"),
   };
 }
 
@@ -48,14 +52,14 @@ async function startTestServer({ port, environment = {} } = {}) {
   if (firstLine === undefined) {
     throw new Error(`The test server exited during start-up with exitCode=${server.exitCode}`);
   }
-  const { baseUrl, controlUrl } = JSON.parse(firstLine);
+  const { baseUrl, controlUrl, databaseUrl, mediaDirectory } = JSON.parse(firstLine);
 
   async function stop() {
     server.stdin.end();
     await exited;
   }
 
-  return { baseUrl, controlUrl, ...connectTestServer(controlUrl), stop };
+  return { baseUrl, controlUrl, databaseUrl, mediaDirectory, ...connectTestServer(controlUrl), stop };
 }
 
 module.exports = { connectTestServer, startTestServer };

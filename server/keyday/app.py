@@ -7,10 +7,12 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from keyday.error_handlers import register_error_handlers
 from keyday.middleware import BodyLimitMiddleware, PrivacyHeadersMiddleware, RequestLogMiddleware
+from keyday.record_types import JPEG, PDF
 from keyday.resources import Resources
 from keyday.routes import account, auth, events, files, health, share_page, shares, sync
 from keyday.routes.responses import describe_errors
@@ -24,6 +26,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.resources = Resources(settings)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(PrivacyHeadersMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1, exclude_content_types=(JPEG, PDF))
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -7,7 +7,7 @@ import json
 import sys
 import threading
 from collections.abc import Callable, Iterator, Mapping
-from contextlib import closing, contextmanager
+from contextlib import ExitStack, closing, contextmanager
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from typing import Any
 from uuid import UUID
@@ -28,17 +28,43 @@ from keyday_dev.smtp_sink import Mail
 Commands = Mapping[str, Callable[[dict[str, Any]], object]]
 
 
+class ServerProcesses(ExitStack):
+    """The API and the worker, which fault tests stop and start."""
+
+    def __init__(self, environment: Mapping[str, str]) -> None:
+        super().__init__()
+        self._environment = environment
+        self.running: dict[str, processes.Process] = {}
+
+    def start_api(self) -> None:
+        self.running["API"] = self.enter_context(processes.run_api(self._environment))
+
+    def start_worker(self) -> None:
+        self.running["worker"] = self.enter_context(processes.run_worker(self._environment))
+
+    def kill_api(self) -> None:
+        api = self.running.pop("API")
+        api.kill()
+        api.wait()
+
+    def stop_worker(self) -> None:
+        processes.stop_process(self.running.pop("worker"))
+
+
 def expire_shares(resources: Resources, user_id: UUID) -> None:
     with resources.database.begin() as session:
         session.execute(update(Share).where(Share.owner_id == user_id).values(expires_at=get_now()))
 
 
-def build_commands(resources: Resources, mails: list[Mail]) -> Commands:
+def build_commands(resources: Resources, mails: list[Mail], server: ServerProcesses) -> Commands:
     return {
         "/create-account": lambda body: generate_account(resources, body["sessionCount"]),
         "/read-mails": lambda body: mails,
         "/change-epoch": lambda body: recover_account(resources, UUID(body["userId"])),
         "/expire-shares": lambda body: expire_shares(resources, UUID(body["userId"])),
+        "/kill-api": lambda body: server.kill_api(),
+        "/start-api": lambda body: server.start_api(),
+        "/stop-worker": lambda body: server.stop_worker(),
     }
 
 
@@ -65,13 +91,19 @@ def run_isolated_server(overrides: Mapping[str, str]) -> None:
     with (
         create_isolated_environment(mails.append, overrides) as environment,
         closing(Resources(build_settings(environment))) as resources,
-        run_control_server(build_commands(resources, mails)) as control_url,
-        processes.run_worker(environment) as worker,
-        processes.run_api(environment) as api,
+        ServerProcesses(environment) as server,
+        run_control_server(build_commands(resources, mails, server)) as control_url,
     ):
-        base_url = f"http://{LOOPBACK_ADDRESS}:{environment['API_PORT']}"
-        print(json.dumps({"baseUrl": base_url, "controlUrl": control_url}))
-        processes.wait_for_shutdown({"API": api, "worker": worker})
+        server.start_worker()
+        server.start_api()
+        locations = {
+            "baseUrl": f"http://{LOOPBACK_ADDRESS}:{environment['API_PORT']}",
+            "controlUrl": control_url,
+            "databaseUrl": environment["DATABASE_URL"],
+            "mediaDirectory": environment["MEDIA_DIRECTORY"],
+        }
+        print(json.dumps(locations))
+        processes.wait_for_shutdown(server.running)
 
 
 if __name__ == "__main__":

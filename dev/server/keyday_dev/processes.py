@@ -49,6 +49,14 @@ def run_worker(environment: Mapping[str, str]) -> AbstractContextManager[Process
     return _run_module(arguments, environment)
 
 
+def stop_process(process: Process) -> None:
+    process.terminate()
+    try:
+        process.wait(STOP_TIMEOUT_SECONDS)
+    except subprocess.TimeoutExpired:
+        process.kill()
+
+
 def exit_on_signals() -> None:
     """Turns the first termination signal into `SystemExit`, so that context managers clean up."""
     signal_numbers = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
@@ -68,7 +76,7 @@ def wait_for_shutdown(processes: Mapping[str, Process]) -> None:
         readable, _, _ = select.select([sys.stdin], [], [], POLL_INTERVAL_SECONDS)
         if readable and not os.read(sys.stdin.fileno(), 1024):
             return
-        for name, process in processes.items():
+        for name, process in list(processes.items()):
             if process.poll() is not None:
                 sys.exit(f"The {name} exited with code {process.returncode}")
 
@@ -80,11 +88,7 @@ def _run_module(arguments: Sequence[str], environment: Mapping[str, str]) -> Ite
         try:
             yield process
         finally:
-            process.terminate()
-            try:
-                process.wait(STOP_TIMEOUT_SECONDS)
-            except subprocess.TimeoutExpired:
-                process.kill()
+            stop_process(process)
 
 
 def _wait_until_responding(process: Process, host: str, port: int) -> None:

@@ -108,6 +108,7 @@ class VisitResult(SyncedRecord):
     visit_id: UUID
     result: Literal["fixed", "not_fixed"] | None = None
     note: values.Note = ""
+    previous_status: Literal["open", "disputed"] = "open"
 
 
 class FloorPlan(SyncedRecord):

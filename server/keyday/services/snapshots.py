@@ -32,7 +32,7 @@ SHARED_FIELDS = {
         "limitCaveat", "normRef", "referenceEdited", "pin", "visitId",
     ),
     "photos": ("defectId", "width", "height", "takenAt", "markup", "visitId"),
-    "visitResults": ("defectId", "visitId", "result", "note"),
+    "visitResults": ("defectId", "visitId", "result", "note", "previousStatus"),
     "floorPlans": ("projectId", "width", "height", "createdAt"),
     "meterReadings": ("projectId", "kind", "serialNumber", "reading", "createdAt"),
     "handoverItems": ("projectId", "name", "quantity", "createdAt"),
