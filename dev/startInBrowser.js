@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 
 import App from "../mobile/App";
+import { addDemoProjects } from "./addDemoProjects";
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { OverlayHost } from "./browser/overlay";
 import { waitForTestSetup } from "./browser/testBridge";
@@ -12,10 +13,9 @@ export async function startInBrowser() {
   const deviceServices = await createBrowserServices({ apiUrl: getDevApiUrl(location.hostname) });
 
   // A reload must not repeat what the query asked for.
-  if (query.has("test")) {
-    history.replaceState(null, "", location.pathname);
-    await waitForTestSetup(deviceServices);
-  }
+  if (query.has("demo") || query.has("test")) history.replaceState(null, "", location.pathname);
+  if (query.has("demo")) await addDemoProjects(deviceServices);
+  if (query.has("test")) await waitForTestSetup(deviceServices);
 
   registerRootComponent(() => (
     <>

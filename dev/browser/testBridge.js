@@ -2,6 +2,7 @@ import { Dimensions } from "react-native";
 
 import { openDatabase } from "../../mobile/database/connection";
 import { navigationRef } from "../../mobile/navigation/navigationRef";
+import { addDemoProjects } from "../addDemoProjects";
 
 const appModules = require.context(
   "../../mobile",
@@ -20,6 +21,7 @@ export async function waitForTestSetup(deviceServices) {
     windowDimensions: Dimensions.get("window"),
     database: await openDatabase({ connection, createId: deviceServices.createId }),
     importModule: (path) => appModules(`./${path}.js`),
+    addDemoProjects: () => addDemoProjects(deviceServices),
     startApp: resolve,
   };
   await promise;

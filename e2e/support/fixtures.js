@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { test as baseTest, expect } from "@playwright/test";
 import express from "express";
 
+import { startTestServer } from "../../dev/server/testServer";
 import { launchPhone } from "./launchPhone";
 import { WEB_EXPORT_DIRECTORY } from "./paths";
 
@@ -21,6 +22,16 @@ export const test = baseTest.extend({
       await once(httpServer, "listening");
       await use(`http://127.0.0.1:${httpServer.address().port}`);
       httpServer.close();
+    },
+    { scope: "worker" },
+  ],
+
+  /** The real API, worker and SMTP sink, on a database of their own. */
+  server: [
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.stop();
     },
     { scope: "worker" },
   ],

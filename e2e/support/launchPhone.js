@@ -66,9 +66,11 @@ export async function launchPhone({ browser, appUrl, uncaughtErrors }, options =
 
   await loadPage();
   if (!options.isFirstLaunch) await runInApp(skipSignIn);
+  const demo = options.demo && (await runInApp(seedDemo));
 
   return {
     page,
+    demo,
     seeded: await startApp(options),
     restart,
     runInApp,
@@ -98,4 +100,9 @@ function replaceServices({ deviceServices }, apiUrl) {
 async function skipSignIn({ database, importModule }) {
   const { saveSetting } = importModule("database/settings");
   await saveSetting(database, "session", { user: null, isOnboarded: true });
+}
+
+async function seedDemo(bridge) {
+  bridge.demo = await bridge.addDemoProjects();
+  return bridge.demo;
 }
