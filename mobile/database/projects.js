@@ -1,12 +1,11 @@
 import { pick } from "es-toolkit";
 
-import { getCatalogDefect } from "../catalog/catalogDefects";
-import { getReferenceFields } from "../catalog/references";
 import { AppError } from "../domain/errors";
 import { PROJECT_FORM_FIELDS } from "../domain/projectForm";
 import { getStatusRestriction } from "../domain/projectStatus";
+import { refreshReferenceFields } from "./defects";
 import { getProjectSummary } from "./projectSummaries";
-import { assertProjectWritable, insertRecord, listRecords, updateRecord } from "./records";
+import { assertProjectWritable, insertRecord, updateRecord } from "./records";
 import { createRooms, listRoomsByProject } from "./rooms";
 import { decodeRow } from "./rows";
 import { PROJECT_SYNC_STATE } from "./syncState";
@@ -33,26 +32,13 @@ async function requireProjectSummary(transaction, projectId) {
   return project;
 }
 
-/** Rewrites the limit and norm reference of each catalog defect where the user has not edited them. */
-async function applyReferenceSet(transaction, projectId, referenceSet) {
-  const defects = await listRecords(transaction, "defects", { projectId, referenceEdited: 0 });
-  for (const { id, catalogDefectId } of defects) {
-    if (getCatalogDefect(catalogDefectId, "en") !== null) {
-      await updateRecord(
-        transaction,
-        "defects",
-        id,
-        getReferenceFields(catalogDefectId, referenceSet),
-      );
-    }
-  }
-}
-
 /** Like `updateRecord`; a changed `referenceSet` also applies to the defects already recorded. */
 export function updateProject(database, projectId, changes, seenValues) {
   return database.write(async (transaction) => {
     const project = await updateRecord(transaction, "projects", projectId, changes, seenValues);
-    if (changes.referenceSet) await applyReferenceSet(transaction, projectId, changes.referenceSet);
+    if (changes.referenceSet) {
+      await refreshReferenceFields(transaction, projectId, changes.referenceSet);
+    }
     return project;
   });
 }

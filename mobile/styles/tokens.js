@@ -8,6 +8,7 @@ export const colors = {
 
   text: "#172433",
   textMuted: "#5B6778",
+  placeholder: "#6B7686",
   iconInactive: "#8793A4",
 
   page: "#F4F6F9",
@@ -110,7 +111,7 @@ export const sizes = {
   sheetHandleWidth: 40,
   illustration: 184,
   stateButton: 220,
-  stateText: 340,
+  stateText: 304,
   maxContentWidth: 640,
 };
 

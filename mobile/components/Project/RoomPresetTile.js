@@ -1,13 +1,20 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { colors, iconSizes, radii, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+
 export default function RoomPresetTile({ icon, label, onPress }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.wideTile]}
+    >
       <Icon family="material" name={icon} size={iconSizes.xl} color={colors.primary} />
       <AppText variant="secondaryMedium" align="center">
         {label}
@@ -19,7 +26,7 @@ export default function RoomPresetTile({ icon, label, onPress }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "31%",
+    flexBasis: "30%",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
@@ -27,4 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.primarySurface,
   },
+  wideTile: { flexBasis: "45%" },
 });

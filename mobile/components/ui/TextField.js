@@ -65,7 +65,7 @@ export default function TextField({
           value={value}
           multiline={multiline}
           editable={!readOnly}
-          placeholderTextColor={colors.iconInactive}
+          placeholderTextColor={colors.placeholder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={handleFocus}
           onBlur={handleBlur}
