@@ -28,7 +28,7 @@ export async function createBrowserServices({ apiUrl }) {
     apiUrl,
     createId: () => crypto.randomUUID(),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
-    openDatabaseConnection: () => openDatabaseAsync("keyday.db"),
+    openDatabaseConnection,
     openSettings,
     splashScreen: { hide: doNothing },
     camera,
@@ -53,6 +53,13 @@ export async function createBrowserServices({ apiUrl }) {
     HtmlPreview,
     SheetTextInput: TextInput,
   };
+}
+
+// The browser build has no shared memory, so SQLite's write-ahead log needs an exclusive lock.
+async function openDatabaseConnection() {
+  const connection = await openDatabaseAsync("keyday.db");
+  await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  return connection;
 }
 
 // Without a global BarcodeDetector, expo-camera loads the decoder from a CDN.
