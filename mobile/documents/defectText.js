@@ -14,7 +14,7 @@ function formatDefect(defect, t, language) {
     defect.locationNote,
     value && t("measurement.value", { value }),
     result,
-    value && limit && t("measurement.limit", { limit }),
+    value && limit,
     defect.formerLabel && t("defect.formerly", { label: defect.formerLabel }),
   ]);
   const heading = `${defect.label} ${getDefectText(defect, language)}`;

@@ -13,7 +13,7 @@ function renderMeasurement(defect, { t, language }) {
   const { value, limit, result, isOutsideLimit } = describeMeasurement(defect, language);
   const resultMark = html`· <b class="${isOutsideLimit && "outside-limit"}">${result}</b>`;
   const reference = joinDetails([
-    limit && t("measurement.limit", { limit }),
+    limit,
     defect.normRef && t("measurement.reference", { normRef: defect.normRef }),
   ]);
   return [

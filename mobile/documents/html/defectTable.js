@@ -1,6 +1,7 @@
 import { compact, groupBy } from "es-toolkit";
 
 import { getCategoryName } from "../../catalog/categories";
+import { hasReference } from "../../domain/defectReference";
 import { joinDetails } from "../formatting";
 import { createBlockSection } from "../sections";
 import { renderSeverityChip, renderTable, renderTypedText } from "./blocks";
@@ -55,8 +56,6 @@ export function createRoomSection(room, { hasThumbnails }) {
 }
 
 function renderReferenceNotes(defects, { t, language }) {
-  const hasReference = ({ normRef, limitMin, limitMax }) =>
-    normRef !== "" || limitMin !== null || limitMax !== null;
   const referencedDefects = defects.filter(hasReference);
   if (referencedDefects.length === 0) return html``;
 
