@@ -4,10 +4,10 @@ import { getStrokePath } from "./strokes";
 
 // An arrow's points are its tail and tip. An ellipse's are two opposite corners of its bounds.
 
-const STROKE_WIDTH_PER_IMAGE_SIDE = 0.012;
+const STROKE_WIDTH_PER_IMAGE_SIDE = 0.01;
 const OUTLINE_WIDTH_PER_STROKE_WIDTH = 1.5;
 const OUTLINE_OPACITY = 0.45;
-const ARROWHEAD_LENGTH_PER_STROKE_WIDTH = 4.5;
+const ARROWHEAD_LENGTH_PER_STROKE_WIDTH = 5.5;
 const ARROWHEAD_ANGLE = Math.PI / 6;
 
 function getStrokeWidth({ width, height }) {

@@ -8,9 +8,10 @@ export function listVisitRooms(rooms, isEditable) {
   return isEditable ? rooms : rooms.filter(hasEntries);
 }
 
-/** Returns the room in which a visit starts or resumes. */
-export function findInitialRoom(rooms) {
-  return rooms.find(hasUncheckedDefects) ?? rooms.find(hasEntries) ?? rooms[0];
+/** A visit that can be edited resumes where defects are left to check. */
+export function findInitialRoom(rooms, isEditable) {
+  const resumedRoom = isEditable ? rooms.find(hasUncheckedDefects) : undefined;
+  return resumedRoom ?? rooms.find(hasEntries) ?? rooms[0];
 }
 
 /** Returns the first room after `currentRoom` that has a defect left to check. */

@@ -135,6 +135,7 @@ export default function FloorPlanPage({ navigation, route }) {
   return (
     <Screen
       fullWidth
+      whiteHeader={Boolean(floorPlan?.localPath)}
       scroll={false}
       title={t("title")}
       subtitle={getSubtitle()}
@@ -159,6 +160,6 @@ export default function FloorPlanPage({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  banner: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   viewer: { flex: 1, overflow: "hidden" },
 });

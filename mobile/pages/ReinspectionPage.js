@@ -35,7 +35,7 @@ export default function ReinspectionPage({ navigation, route }) {
   const projectId = project.id;
   const isEditable = visit.isOpen && !project.readOnly;
   const rooms = listVisitRooms(query.data.rooms, isEditable);
-  const room = rooms.find(({ id }) => id === roomId) ?? findInitialRoom(rooms);
+  const room = rooms.find(({ id }) => id === roomId) ?? findInitialRoom(rooms, isEditable);
   const nextRoom = findNextRoom(rooms, room);
   // The initial room is stored, so that checking its last defect does not change the room.
   if (room && room.id !== roomId) setRoomId(room.id);

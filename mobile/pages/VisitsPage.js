@@ -27,7 +27,9 @@ export default function VisitsPage({ navigation, route }) {
   const { project, rooms = [], visits = [] } = query.data ?? {};
   const summaries = visits.map(({ id }) => summarizeVisit(query.data, id)).reverse();
   const latestVisit = summaries[0]?.visit;
-  const outstandingCount = rooms.flatMap((room) => room.defects).filter(isOutstanding).length;
+  const defects = rooms.flatMap((room) => room.defects);
+  const outstandingCount = defects.filter(isOutstanding).length;
+  const initialCount = defects.filter((defect) => defect.visitId === null).length;
   const openVisit = ({ id }) => navigation.navigate("Reinspection", { visitId: id });
   const openStartSheet = () => setIsStartSheetOpen(true);
 
@@ -74,6 +76,7 @@ export default function VisitsPage({ navigation, route }) {
           leading={<IconTile name="flag-outline" />}
           title={t("firstInspection")}
           subtitle={formatDate(project.inspectionDate, i18n.language)}
+          value={t("common:defectCount", { count: initialCount })}
         />
       </ListCard>
     </>

@@ -17,7 +17,7 @@ export default function PinMarker({ defect, hiddenCount = 0 }) {
   const kind = getPinKind(defect);
   const { fill } = tones[PIN_TONES[kind]];
   return (
-    <View testID={`pin-marker-${defect.label}`} style={styles.marker}>
+    <View style={styles.marker}>
       <View style={[styles.label, { backgroundColor: fill }]}>
         <PinSymbol kind={kind} color={colors.white} />
         <AppText variant="smallStrong" color={colors.white} allowFontScaling={false}>

@@ -10,14 +10,17 @@ import { clusterPins } from "../../domain/pins";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { TRANSLATION_STEP, usePlanViewport } from "../../hooks/usePlanViewport";
 import { colors, shadows, spacing } from "../../styles/tokens";
+import PinSpot from "./PinSpot";
 import PlanPin from "./PlanPin";
 import ZoomControls from "./ZoomControls";
 
 const MAX_SCALE = 8;
 const ZOOM_FACTOR = 2;
-const MARKER_SIZE = { width: 54, height: 34 };
+const MARKER_SIZE = { width: 52, height: 32 };
 // Leaves room for a marker on the plan's edge, and for the zoom controls.
 const MARGIN = { x: spacing.gutter, y: 68 };
+// More symbols than this would hide the plan.
+const MAX_SPOT_COUNT = 80;
 const OFFSCREEN_RENDER_DISTANCE = 2 * TRANSLATION_STEP;
 
 /**
@@ -54,6 +57,11 @@ export default function PlanViewer({
     return Math.max(distanceX, distanceY) < OFFSCREEN_RENDER_DISTANCE;
   }
 
+  const nearbyClusters = clusters.filter(isNearViewport);
+  const clusteredDefects = nearbyClusters.flatMap((defects) => defects.slice(1));
+  const hasSpots = !activeDefectId && clusteredDefects.length <= MAX_SPOT_COUNT;
+  const getPosition = ({ pin }) => [MARGIN.x + pin.x * width, MARGIN.y + pin.y * height];
+
   // The event's coordinates are in the unscaled box of `size`, in which the plan is centered.
   function handleTap(event) {
     const planX = event.x - (size.width - width) / 2;
@@ -86,19 +94,25 @@ export default function PlanViewer({
               style={{ width, height }}
             />
           </View>
-          {clusters.filter(isNearViewport).map((defects) => {
-            const [{ id, pin }] = defects;
-            return (
-              <PlanPin
-                key={id}
-                defects={defects}
-                position={[MARGIN.x + pin.x * width, MARGIN.y + pin.y * height]}
-                isDimmed={Boolean(activeDefectId) && id !== activeDefectId}
-                onPress={onPinPress}
+          {hasSpots &&
+            clusteredDefects.map((defect) => (
+              <PinSpot
+                key={defect.id}
+                defect={defect}
+                position={getPosition(defect)}
                 style={inverseScaleStyle}
               />
-            );
-          })}
+            ))}
+          {nearbyClusters.map((defects) => (
+            <PlanPin
+              key={defects[0].id}
+              defects={defects}
+              position={getPosition(defects[0])}
+              isDimmed={Boolean(activeDefectId) && defects[0].id !== activeDefectId}
+              onPress={onPinPress}
+              style={inverseScaleStyle}
+            />
+          ))}
         </View>
       </ResumableZoom>
       <ZoomControls

@@ -21,14 +21,17 @@ export default function VisitDefectSummary({ defect, photo, isDisputed }) {
   const measurement =
     measuredValue !== null && formatMeasurement(measuredValue, measuredUnit, i18n.language);
   const details = [measurement, locationNote].filter(Boolean).join(" · ");
-  const photoProps = photo && {
-    label: t("firstPhoto", { label }),
-    onPress: () => navigation.navigate("PhotoViewer", { defectId, photoId: photo.id }),
-  };
 
   return (
     <View style={styles.summary}>
-      <PhotoThumbnail photo={photo} size={PHOTO_SIZE} {...photoProps} />
+      {photo && (
+        <PhotoThumbnail
+          photo={photo}
+          size={PHOTO_SIZE}
+          label={t("firstPhoto", { label })}
+          onPress={() => navigation.navigate("PhotoViewer", { defectId, photoId: photo.id })}
+        />
+      )}
       <Touchable
         aria-label={[label, text, details].filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("DefectDetail", { defectId })}
