@@ -1,6 +1,7 @@
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
+import "./restrictIntl";
 import { mockSystemEvents } from "./systemEvents";
 
 configure({ asyncUtilTimeout: 10_000 });

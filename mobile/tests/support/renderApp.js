@@ -55,11 +55,7 @@ async function prepareDatabase(device, seed) {
 
 async function launchApp(device) {
   const dialogHostRef = createRef();
-  const deviceServices = {
-    ...device.services,
-    ...createFakeViews(device),
-    dialogs: { confirm: (options) => dialogHostRef.current.confirm(options) },
-  };
+  const deviceServices = { ...device.services, ...createFakeViews(device, dialogHostRef) };
 
   device.isSplashVisible = true;
   await render(

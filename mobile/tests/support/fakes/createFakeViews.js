@@ -18,7 +18,7 @@ function HtmlPreview({ onLoad, ...props }) {
 }
 
 /** Each native view becomes a View with a test id and the props that the app gave it. */
-export function createFakeViews(device) {
+export function createFakeViews(device, dialogHostRef) {
   function useCameraStart({ onReady, onError }) {
     useMountCallback(() => (device.cameraError ? onError?.(device.cameraError) : onReady?.()));
   }
@@ -36,6 +36,7 @@ export function createFakeViews(device) {
 
   return {
     camera: { ...device.services.camera, PhotoView, QrScannerView },
+    dialogs: { confirm: (options) => dialogHostRef.current.confirm(options) },
     DatePicker,
     HtmlPreview,
     SheetTextInput: TextInput,

@@ -1,0 +1,5 @@
+import { Paths } from "expo-file-system";
+
+export function setFreeBytes(freeBytes) {
+  jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(freeBytes);
+}
