@@ -1,0 +1,94 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatShareCode } from "../../domain/shareCodes";
+import { useShareImport } from "../../hooks/useShareImport";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
+import EmptyState from "../ui/EmptyState";
+import LoadingState from "../ui/LoadingState";
+import Screen from "../ui/Screen";
+import ReceivedProjectCard from "./ReceivedProjectCard";
+
+const isGone = (error) => error.code === "share:errors.gone";
+
+function getGoneMessageKey(project) {
+  if (project === null) return "import.gone.noCopy";
+  return project.missingFileCount > 0 ? "import.gone.partialCopy" : "import.gone.completeCopy";
+}
+
+/** Returns the EmptyState props that explain `error`. */
+function describeFailure(error, project, t) {
+  if (isGone(error)) {
+    const message = t(getGoneMessageKey(project));
+    return { icon: "time-outline", tone: "warning", title: t("errors.gone"), message };
+  }
+  if (error.kind === "offline") {
+    return {
+      icon: "cloud-offline-outline",
+      tone: "neutral",
+      title: t(project ? "import.interrupted.title" : "import.offline.title"),
+      message: t(project ? "import.interrupted.message" : "import.offline.message"),
+    };
+  }
+  return {
+    icon: "alert-circle-outline",
+    tone: "danger",
+    title: t(project ? "import.interrupted.title" : "import.failed"),
+    message: t(error.code, { ns: "errors" }),
+  };
+}
+
+/** From the tabs, Back then leads to Projects and not to the scanner, which would scan again. */
+function openProject(navigation, projectId) {
+  const projectRoute = { name: "Project", params: { projectId } };
+  const isAboveTabs = navigation.getState().index === 1;
+  if (isAboveTabs) navigation.reset({ index: 1, routes: [{ name: "Tabs" }, projectRoute] });
+  else navigation.replace(projectRoute.name, projectRoute.params);
+}
+
+export default function ShareImportScreen({ shareId }) {
+  const { t } = useTranslation("share");
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { project, error, importedProjectId, resumeImport } = useShareImport(shareId, {
+    startsOnMount: true,
+  });
+
+  useEffect(() => {
+    if (isFocused && importedProjectId) openProject(navigation, importedProjectId);
+  }, [isFocused, importedProjectId, navigation]);
+
+  const canRetry = error !== null && !isGone(error);
+  const footer = (project || error) && (
+    <ButtonRow>
+      {canRetry && <Button label={t("common:actions.retry")} onPress={() => resumeImport()} />}
+      {project && (
+        <Button
+          variant={error && !canRetry ? "primary" : "secondary"}
+          label={t("import.openProject")}
+          onPress={() => openProject(navigation, project.id)}
+        />
+      )}
+      {!project && !canRetry && (
+        <Button label={t("common:actions.goBack")} onPress={navigation.goBack} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <Screen title={t("import.title")} subtitle={formatShareCode(shareId)} footer={footer}>
+      {error && <EmptyState {...describeFailure(error, project, t)} />}
+      {!error && !project && <LoadingState message={t("import.checking")} />}
+      {!error && project && (
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t("import.running.title")}
+          message={t("import.running.message")}
+        />
+      )}
+      {project && <ReceivedProjectCard project={project} />}
+    </Screen>
+  );
+}
