@@ -6,6 +6,7 @@ import { addDemoProjects } from "./addDemoProjects";
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { OverlayHost } from "./browser/overlay";
 import { waitForTestSetup } from "./browser/testBridge";
+import "./browser/sheetLayer.css";
 import "./browser/toastLayer.css";
 import { getDevApiUrl } from "./getDevApiUrl";
 

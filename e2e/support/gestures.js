@@ -1,6 +1,7 @@
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 16;
-const LONG_PRESS_DURATION_MS = 700;
+// Chromium follows a touch of under a second with a click.
+const LONG_PRESS_DURATION_MS = 1300;
 const CENTER = [0.5, 0.5];
 
 // prettier-ignore
