@@ -84,6 +84,8 @@ export const typography = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** Titles grow less than body text, as they do in the system's own text styles. */
+export const MAX_TITLE_FONT_SCALES = { largeTitle: 1.1, title: 1.25, heading: 1.5 };
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, gutter: 16 };
 

@@ -57,23 +57,21 @@ export default function ProjectSummaryCard({ project, onChangeStatus, onOpenDefe
         )}
       </View>
       <ProjectProgressBar project={project} />
-      <View style={styles.row}>
-        <View style={styles.severities}>
-          {severityCounts.map(({ severity, count }) => (
-            <SeverityChip key={severity} severity={severity} count={count} />
-          ))}
-          {defectCount === 0 && (
-            <AppText variant="secondary" muted>
-              {t("summary.noDefects")}
-            </AppText>
-          )}
-        </View>
+      <View style={[styles.row, styles.severityRow]}>
+        {severityCounts.map(({ severity, count }) => (
+          <SeverityChip key={severity} severity={severity} count={count} />
+        ))}
+        {defectCount === 0 && (
+          <AppText variant="secondary" muted>
+            {t("summary.noDefects")}
+          </AppText>
+        )}
         {defectCount > 0 && (
           <Touchable
             aria-label={t("summary.allDefects", { defectCount })}
             accessibilityHint={t("common:defectCount", { count: defectCount })}
             onPress={onOpenDefects}
-            style={styles.control}
+            style={[styles.control, styles.defectsLink]}
           >
             <AppText variant="secondaryStrong" color={colors.primary}>
               {t("summary.allDefects", { defectCount })}
@@ -104,7 +102,7 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: spacing.sm,
   },
-  heading: { flexGrow: 1, flexBasis: "50%", paddingVertical: spacing.sm },
+  heading: { flexGrow: 1, flexBasis: "55%", paddingVertical: spacing.sm },
   control: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
@@ -112,12 +110,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
   },
-  severities: {
-    flexGrow: 1,
-    flexBasis: "65%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-  },
+  severityRow: { columnGap: spacing.xs, rowGap: spacing.xs, paddingVertical: spacing.md },
+  // The negative margin keeps the full touch target without making the row taller.
+  defectsLink: { marginLeft: "auto", marginVertical: -spacing.md },
 });

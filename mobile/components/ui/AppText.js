@@ -1,6 +1,6 @@
 import { Text } from "react-native";
 
-import { colors, MAX_FONT_SCALE, typography } from "../../styles/tokens";
+import { colors, MAX_FONT_SCALE, MAX_TITLE_FONT_SCALES, typography } from "../../styles/tokens";
 
 /** `variant` is a key of `typography`; `color` is a value of `colors`. */
 export default function AppText({
@@ -13,7 +13,7 @@ export default function AppText({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...textProps}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { colors, sizes, spacing } from "../../styles/tokens";
+import { colors, opacities, sizes, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -19,6 +19,7 @@ export default function ListRow({
   trailing,
   strong = false,
   destructive = false,
+  disabled = false,
   onPress,
   chevron = Boolean(onPress),
   style,
@@ -27,17 +28,26 @@ export default function ListRow({
   const Container = onPress ? Touchable : View;
   const buttonProps = onPress && {
     onPress,
+    disabled,
     "aria-label": [title, subtitle, value].filter(Boolean).join(", "),
   };
+  const dimmedStyle = disabled && styles.dimmed;
   return (
     <Container style={[styles.row, style]} {...buttonProps} {...containerProps}>
-      {icon && <Icon name={icon} color={destructive ? colors.dangerIcon : colors.textMuted} />}
+      {icon && (
+        <Icon
+          name={icon}
+          color={destructive ? colors.dangerIcon : colors.textMuted}
+          style={dimmedStyle}
+        />
+      )}
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText
             variant={strong ? "bodyStrong" : "body"}
             color={destructive ? colors.danger : colors.text}
+            style={dimmedStyle}
           >
             {title}
           </AppText>
@@ -63,7 +73,10 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
+  // A disabled row dims only its icon and title: its subtitle says why it is disabled.
+  dimmed: { opacity: opacities.disabled },
   row: {
+    opacity: 1,
     minHeight: sizes.row,
     flexDirection: "row",
     alignItems: "center",
