@@ -41,13 +41,13 @@ def merge_record(
 
     merged = {**stored, "updatedAt": newer["updatedAt"]}
     lost_values: Fields = {}
-    for name in sorted(differing & pushed_changes):
+    for name in sorted(differing):
         if name in record_type.numbering_fields and None in (pushed[name], stored[name]):
             merged[name] = pushed[name] or stored[name]
-        elif name in stored_changes:
+        elif name in pushed_changes and name in stored_changes:
             merged[name] = newer[name]
             lost_values[name] = older[name]
-        else:
+        elif name in pushed_changes:
             merged[name] = pushed[name]
     if "label" in lost_values:
         merged["formerLabel"] = lost_values["label"]

@@ -28,14 +28,14 @@ def start_session(session: Session, settings: Settings, user: User) -> SessionRe
     expires_at = get_now() + timedelta(days=settings.session_lifetime_days)
     session_id = user_sessions.insert_user_session(session, user.id, expires_at)
     claims = {"sub": str(user.id), "jti": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, settings.signing_secret.get_secret_value(), ALGORITHM)
+    token = jwt.encode(claims, _load_key(settings), ALGORITHM)
     return SessionResponse(token=token, user=UserProfile.model_validate(user))
 
 
 def authenticate_token(resources: Resources, token: str) -> Principal:
-    secret = resources.settings.signing_secret.get_secret_value()
+    key = _load_key(resources.settings)
     try:
-        claims = jwt.decode(token, secret, [ALGORITHM], options={"require": ["exp", "jti"]})
+        claims = jwt.decode(token, key, [ALGORITHM], options={"require": ["exp", "jti"]})
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     session_id = UUID(claims["jti"])
@@ -44,3 +44,7 @@ def authenticate_token(resources: Resources, token: str) -> Principal:
     if user_id is None:
         raise InvalidTokenError
     return Principal(user_id, session_id)
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.signing_secret.get_secret_value(), ALGORITHM)
