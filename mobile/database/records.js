@@ -8,7 +8,7 @@ import { IS_LIVE, selectRow, selectRows, upsertRows } from "./rows";
 // Every user edit passes through this module, which validates it, refuses it in a read-only
 // project and marks the row dirty in the same transaction.
 
-function getSchema(collectionName, isDraft) {
+export function getSchema(collectionName, isDraft) {
   const { schema, draftSchema = schema } = COLLECTIONS[collectionName];
   return isDraft ? draftSchema : schema;
 }
