@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 
-import { COLLECTIONS } from "../database/collections";
-import { updateRecord } from "../database/records";
+import { getSchema, updateRecord } from "../database/records";
 import { formatDecimal } from "../utils/numbers";
 import { useDatabase } from "./useDatabase";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -57,7 +56,8 @@ export function useAutosavedField(collectionName, record, fieldName, extraChange
 
   function handleChangeText(text) {
     if (draft === null) seenValueRef.current = storedValue;
-    const { data, error } = COLLECTIONS[collectionName].schema.shape[fieldName].safeParse(text);
+    const fieldSchema = getSchema(collectionName, record.isDraft).shape[fieldName];
+    const { data, error } = fieldSchema.safeParse(text);
     const nextDraft = { text, value: data, errorCode: error?.issues[0].message, isSaved: false };
     unsavedDraftRef.current = error ? null : nextDraft;
     setDraft(nextDraft);
