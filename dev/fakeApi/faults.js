@@ -6,7 +6,7 @@ const { HttpError } = require("./errors");
  * The stand-in's switches. A fault applies to the requests that match its `method` and `path`
  * pattern, after `skipCount` of them and for `count` of them. It has one of these effects:
  * - `responseDelayMs`, or the promise `waitFor`, delays the request;
- * - `status`, with an optional `errorCode`, refuses it;
+ * - `status`, optionally with `errorCode` and `errors`, refuses it;
  * - `dropConnection` closes the socket before the request is applied, `dropResponse` after.
  */
 function createFaults() {
@@ -30,21 +30,28 @@ function createFaults() {
     const fault = takeFault(request);
     await fault.waitFor;
     if (fault.responseDelayMs) await sleep(fault.responseDelayMs, null, { ref: false });
-    if (fault.status) throw new HttpError(fault.status, fault.errorCode);
+    if (fault.status) throw new HttpError(fault.status, fault.errorCode, fault.errors);
     if (fault.dropResponse) response.end = () => request.socket.destroy();
     if (fault.dropConnection) request.socket.destroy();
     else next();
   }
 
-  return {
-    applyFault,
-    addFault(fault) {
-      faults.push({ path: /^/, skipCount: 0, count: Infinity, ...fault });
-    },
-    clearFaults() {
-      faults = [];
-    },
-  };
+  function addFault(fault) {
+    faults.push({ path: /^/, skipCount: 0, count: Infinity, ...fault });
+  }
+
+  /** Holds the requests that match `filter` until the returned function is called. */
+  function pauseRequests(filter) {
+    let resumeRequests;
+    addFault({ ...filter, waitFor: new Promise((resolve) => (resumeRequests = resolve)) });
+    return resumeRequests;
+  }
+
+  function clearFaults() {
+    faults = [];
+  }
+
+  return { applyFault, addFault, pauseRequests, clearFaults };
 }
 
 module.exports = { createFaults };

@@ -51,16 +51,17 @@ async function startFakeApiServer({ port = 0 } = {}) {
     shares: [],
   };
   const requests = [];
-  const { applyFault, addFault, clearFaults } = createFaults();
+  const { applyFault, ...faultControls } = createFaults();
   const server = createApp(state, requests, applyFault).listen(port, "127.0.0.1");
+  // There are no live updates: the app has to work the same with its WebSocket down.
+  server.on("upgrade", (request, socket) => socket.destroy());
   await once(server, "listening");
   state.baseUrl = `http://127.0.0.1:${server.address().port}`;
 
   return {
     baseUrl: state.baseUrl,
     requests,
-    addFault,
-    clearFaults,
+    ...faultControls,
     readMails: async () => [...state.mails],
 
     async createAccount({ sessionCount = 1 } = {}) {

@@ -12,7 +12,8 @@ function buildExistsCondition(tableName, condition) {
     WHERE ownerId IS project.ownerId AND projectId = project.id AND ${condition})`;
 }
 
-const HAS_UNSYNCED_WORK = [
+/** SQL condition: the row aliased `project` has an edit or a file that the server lacks. */
+export const HAS_UNSYNCED_WORK = [
   ...COLLECTION_NAMES.map((name) => buildExistsCondition(name, "dirty = 1")),
   ...FILE_COLLECTION_NAMES.map((name) =>
     buildExistsCondition(name, getAwaitsUploadCondition(name)),

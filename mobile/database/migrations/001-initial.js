@@ -67,6 +67,7 @@ export const INITIAL_SCHEMA = [
     rejectionReasons TEXT NOT NULL,
     readOnly INTEGER NOT NULL DEFAULT 0,
     sourceShareId TEXT,
+    sourceShareExpiresAt TEXT, -- after this the missing files of an import cannot be downloaded
     syncedAt TEXT`,
   ),
   "CREATE INDEX projectsByDate ON projects (ownerId, deleted, inspectionDate);",
