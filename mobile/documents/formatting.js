@@ -1,7 +1,6 @@
 import { compact, round } from "es-toolkit";
 
 import { i18n } from "../locales";
-import { formatDate } from "../utils/dates";
 import { formatDecimal } from "../utils/numbers";
 
 // Text that screens and documents share. Each function returns "" when there is nothing to show.
@@ -45,13 +44,6 @@ export function formatAreaDifference({ areaM2, measuredAreaM2 }, language) {
 export function formatMeasuredArea(areas, language) {
   const measuredArea = formatArea(areas.measuredAreaM2, language);
   return joinDetails([measuredArea, formatAreaDifference(areas, language)]);
-}
-
-export function formatContract({ contractNumber, contractDate }, language) {
-  const t = getTranslator(language);
-  const dateText =
-    contractDate && t("contract.dated", { date: formatDate(contractDate, language) });
-  return compact([contractNumber, dateText]).join(" ");
 }
 
 export function getMeterUnitLabel(kind, language) {

@@ -14,6 +14,17 @@ export function renderTextSection(title, text) {
     <p>${renderTypedText(text)}</p>`;
 }
 
+/** Renders `notes` ([label, text]) as labelled lines. Empty ones are left out. */
+export function renderNotes(notes) {
+  const renderNote = ([label, text]) =>
+    text &&
+    html`<div>
+      <dt>${label}</dt>
+      <dd>${renderTypedText(text)}</dd>
+    </div>`;
+  return html`<dl class="notes">${notes.map(renderNote)}</dl>`;
+}
+
 /** Renders `tiles` ({ tone, count, label }) in one row. */
 export function renderTiles(tiles) {
   const renderTile = ({ tone, count, label }) =>

@@ -10,17 +10,16 @@ import { renderSignatureBlock } from "./signatureBlock";
 
 function renderMainPage(content, context) {
   const { t, language } = context;
-  const { property, outcome, findings, handover } = content;
+  const { property, outcome, handover } = content;
   const defects = listContentDefects(content);
   const hasDefects = defects.length > 0;
-  const extraFacts = { representative: handover.representativeName, attendees: handover.attendees };
+  const extraFacts = { representative: handover.representativeName };
   const reservation = t(hasDefects ? "certificate.reservation" : "certificate.hiddenReservation");
 
   return html`${renderPropertyFacts(property, context, extraFacts)}
   ${renderBanner(describeVerdict(content, language))}
-  ${hasDefects && renderSeverityTiles(defects, t("certificate.total"), context)}
   ${renderTextSection(t("documents:rejection.reasons"), outcome.rejectionReasons)}
-  ${renderTextSection(t("certificate.unfinishedRooms"), findings.unfinishedRoomNames.join(", "))}
+  ${hasDefects && renderSeverityTiles(defects, t("certificate.total"), context)}
   ${renderHandoverSections(content, context)} ${renderSignatureBlock(content, reservation, context)}`;
 }
 

@@ -1,5 +1,5 @@
 import { formatMeasuredArea, formatMeterReading } from "../formatting";
-import { renderTable, renderTextSection } from "./blocks";
+import { renderNotes, renderTable } from "./blocks";
 import { html } from "./html";
 
 function renderTableSection(title, columns, items) {
@@ -35,20 +35,32 @@ function renderHandoverItems(handoverItems, { t }) {
   return renderTableSection(t("certificate.handedOver"), columns, handoverItems);
 }
 
-export function renderInspectionNotes({ instruments, untestedItems }, { t }) {
-  return html`${renderTextSection(t("handover:field.instruments"), instruments)}
-  ${renderTextSection(t("handover:field.untestedItems"), untestedItems)}`;
+function listFieldNotes(values, fieldNames, t) {
+  return fieldNames.map((fieldName) => [t(`handover:field.${fieldName}`), values[fieldName]]);
+}
+
+export function renderInspectionNotes(handover, { t }) {
+  return renderNotes(listFieldNotes(handover, ["instruments", "untestedItems"], t));
 }
 
 /** Renders the handover details of a certificate. An empty one is left out. */
-export function renderHandoverSections({ property, handover }, context) {
+export function renderHandoverSections({ property, findings, handover }, context) {
   const { t, language } = context;
-  const areaText = formatMeasuredArea({ ...property, ...handover }, language);
+  const notes = [
+    [
+      t("handover:field.measuredAreaM2"),
+      formatMeasuredArea({ ...property, ...handover }, language),
+    ],
+    [t("certificate.unfinishedRooms"), findings.unfinishedRoomNames.join(", ")],
+    ...listFieldNotes(
+      handover,
+      ["untestedItems", "instruments", "attendees", "developerObjections"],
+      t,
+    ),
+  ];
   return html`<div class="columns">
       ${renderMeterReadings(handover.meterReadings, context)}
       ${renderHandoverItems(handover.handoverItems, context)}
     </div>
-    ${renderTextSection(t("handover:field.measuredAreaM2"), areaText)}
-    ${renderInspectionNotes(handover, context)}
-    ${renderTextSection(t("handover:field.developerObjections"), handover.developerObjections)}`;
+    ${renderNotes(notes)}`;
 }

@@ -9,8 +9,8 @@ import { renderPhoto } from "./images";
 // the table has the whole text.
 const ROW_WIDTH = 34;
 const LAYOUTS = {
-  landscape: { width: 16, maxCaptionLength: 70 },
-  portrait: { width: 9, maxCaptionLength: 42 },
+  landscape: { width: 16, maxCaptionLength: 70, timeSeparator: "·" },
+  portrait: { width: 9, maxCaptionLength: 42, timeSeparator: html`<br />` },
 };
 
 const getOrientation = (photo) => (photo.height > photo.width ? "portrait" : "landscape");
@@ -41,14 +41,15 @@ function packRows(figures) {
 function renderFigure({ room, defect, photo, photoNumber }, context) {
   const { t, language } = context;
   const orientation = getOrientation(photo);
-  const text = shortenText(getDefectText(defect, language), LAYOUTS[orientation].maxCaptionLength);
+  const { maxCaptionLength, timeSeparator } = LAYOUTS[orientation];
+  const text = shortenText(getDefectText(defect, language), maxCaptionLength);
   const position = t("photo.position", { photoNumber, photoCount: defect.photos.length });
   return html`<figure class="${orientation}">
     ${renderPhoto(photo, context)}
     <figcaption>
       <b><span class="label">${defect.label}</span> ${text}</b>
       <p class="muted">
-        ${joinDetails([room.name, position])} ·
+        ${joinDetails([room.name, position])} ${timeSeparator}
         <time>${formatDateTime(photo.takenAt, language)}</time>
       </p>
     </figcaption>

@@ -1,5 +1,5 @@
 import { formatDate } from "../../utils/dates";
-import { formatArea, formatContract } from "../formatting";
+import { formatArea } from "../formatting";
 import { renderTypedText } from "./blocks";
 import { html } from "./html";
 
@@ -15,7 +15,8 @@ export function renderPropertyFacts(property, { t, language, inspectorName }, ex
     client: property.clientName,
     contractor: property.contractorName,
     inspector: inspectorName,
-    contract: formatContract(property, language),
+    contractNumber: property.contractNumber,
+    contractDate: property.contractDate && formatDate(property.contractDate, language),
     ...extraFacts,
   };
   const renderFact = ([name, text]) =>

@@ -43,6 +43,9 @@ header { padding-bottom: 14px; border-bottom: 3px solid ${colors.primary}; }
 .banner { margin: 14px 0; padding: 13px 18px 15px; border-radius: 8px; }
 .banner b { font-size: 19px; }
 .banner p { margin-top: 3px; color: ${colors.text}; font-size: 12.5px; }
+.notes { margin: 14px 0; }
+.notes > div { display: flex; gap: 12px; margin-bottom: 4px; }
+.notes dt { flex: 0 0 160px; font-weight: 700; }
 .notice { padding: 10px 14px; border-radius: 6px; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
@@ -53,17 +56,17 @@ th { background: ${colors.page}; color: ${colors.textMuted}; font-size: 9.5px; }
 .measured { font-size: 10px; }
 .footnotes { margin-top: 12px; }
 .outside-limit, .refusal { color: ${colors.danger}; }
-.number-column { width: 62px; }
-.category-column { width: 76px; }
+.number-column { width: 66px; }
+.category-column { width: 80px; }
 .thumbnail-column { width: 68px; }
 .location-column { width: 92px; }
 .severity-column { width: 64px; }
-.status-column { width: 60px; }
+.status-column { width: 64px; }
 :lang(ru) .severity-column { width: 100px; }
-:lang(ru) .status-column { width: 64px; }
 .count-column { width: 80px; }
 .numeric { padding-right: 8px; text-align: right; }
 .columns { display: flex; gap: 20px; }
+.columns h2 { margin-top: 2px; }
 .columns > * { flex: 2; }
 .columns > :first-child { flex: 3; }
 
@@ -72,11 +75,13 @@ th { background: ${colors.page}; color: ${colors.textMuted}; font-size: 9.5px; }
 .photo-count { margin: 3px 0 -3px; font-size: 8.5px; text-align: center; }
 .missing { display: flex; align-items: center; justify-content: center; border: 1px dashed ${colors.iconInactive}; text-align: center; }
 .photo-row { display: flex; gap: 2%; margin-bottom: 14px; }
-.photo-row .frame { height: 252px; margin-bottom: 6px; }
+.photo-row .frame { max-height: 252px; margin-bottom: 6px; }
 .landscape { flex: 16; max-width: 49%; }
 .portrait { flex: 9; max-width: 32%; }
-.comparison-column { width: 204px; }
-.comparison .frame { height: 144px; margin-bottom: 3px; }
+.landscape .frame { aspect-ratio: 4 / 3; }
+.portrait .frame { aspect-ratio: 3 / 4; }
+.comparison-column { width: 220px; }
+.comparison .frame { height: 156px; margin-bottom: 3px; }
 .comparisons tr:not(:last-child) td { border-bottom: 0; padding-bottom: 0; }
 .chips { margin-bottom: 4px; }
 .visit-note { margin-top: 5px; padding-left: 7px; border-left: 2px solid ${colors.fieldBorder}; }
@@ -86,8 +91,8 @@ th { background: ${colors.page}; color: ${colors.textMuted}; font-size: 9.5px; }
 .legend { display: flex; gap: 16px; margin-top: 10px; }
 .legend > span { display: flex; gap: 5px; align-items: center; }
 
-.signatures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 20px; }
-.signature-line { display: flex; align-items: flex-end; height: 66px; margin-bottom: 5px; padding-bottom: 3px; border-bottom: 1px solid ${colors.text}; }
+.signatures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 20px; margin-top: 10px; }
+.signature-line { display: flex; align-items: flex-end; height: 56px; margin-bottom: 5px; padding-bottom: 3px; border-bottom: 1px solid ${colors.text}; }
 .ink { width: 100%; height: 100%; }
 .witness .signature-line { height: 36px; }
 
