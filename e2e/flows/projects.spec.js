@@ -27,7 +27,7 @@ test("a swipe on a card reveals Duplicate", async ({ launchPhone }) => {
   const { phone, page, getButton } = await openList(launchPhone);
 
   await phone.swipe(getButton(/^Flat 12/), "left");
-  await page.getByText("Duplicate").tap();
+  await page.getByText("Duplicate").click();
 
   await expect(getButton(/^Flat 12 \(copy\)/)).toBeVisible();
 });
@@ -36,7 +36,7 @@ test("a swipe on a card reveals Delete, which asks first", async ({ launchPhone 
   const { phone, page, getButton } = await openList(launchPhone);
 
   await phone.swipe(getButton(/^Flat 12/), "left");
-  await page.getByText("Delete").tap();
+  await page.getByText("Delete").click();
   await phone.answerDialog("Delete");
 
   await expect(page.getByText("No projects yet")).toBeVisible();
@@ -46,7 +46,7 @@ test("a swipe on a room reveals Mark done", async ({ launchPhone }) => {
   const { phone, page, getButton } = await openProject(launchPhone);
 
   await phone.swipe(getButton(/^Kitchen/), "left");
-  await page.getByText("Mark done").first().tap();
+  await page.getByText("Mark done").first().click();
 
   await expect(page.getByText("1 of 3 rooms done · 33%")).toBeVisible();
 });

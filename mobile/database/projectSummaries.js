@@ -1,9 +1,10 @@
 import { matchesSearch } from "../utils/text";
+import { MISSING_FILE_COUNT } from "./missingFiles";
 import { decodeRow, IS_LIVE } from "./rows";
 import { PROJECT_SYNC_STATE } from "./syncState";
 
 const FILTER_CONDITIONS = {
-  active: "status != 'archived'",
+  active: "(status != 'archived' OR readOnly = 1)",
   received: "readOnly = 1",
   archived: "status = 'archived' AND readOnly = 0",
 };
@@ -17,6 +18,7 @@ function buildCount(tableName, condition = "TRUE") {
 async function selectSummaries(reader, projectIds) {
   const rows = await reader.getAll(
     `SELECT project.*, ${PROJECT_SYNC_STATE} AS syncState,
+       CASE readOnly WHEN 1 THEN ${MISSING_FILE_COUNT} ELSE 0 END AS missingImportFileCount,
        ${buildCount("rooms")} AS roomCount,
        ${buildCount("rooms", "done = 1")} AS doneRoomCount,
        ${buildCount("defects")} AS defectCount,

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import SheetProvider from "../components/ui/SheetProvider";
 import { useAppLanguage } from "../hooks/useAppLanguage";
 import { useDeviceServices } from "../hooks/useDeviceServices";
+import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { colors } from "../styles/tokens";
 import { createLinking } from "./linking";
 import { navigationRef } from "./navigationRef";
@@ -25,6 +26,7 @@ export default function AppNavigation() {
   const { links } = useDeviceServices();
   const linking = useMemo(() => createLinking(links), [links]);
   useAppLanguage();
+  useLiveUpdates();
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={NAVIGATION_THEME}>

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProjectActions } from "../../hooks/useProjectActions";
+import IncompleteImportBanner from "../Share/IncompleteImportBanner";
+import ReceivedProjectDetails from "../Share/ReceivedProjectDetails";
 import ConflictBanner from "../Sync/ConflictBanner";
 import ActionSheet from "../ui/ActionSheet";
 import Button from "../ui/Button";
@@ -93,6 +95,7 @@ export default function ProjectOverview({ project, rooms }) {
       footer={footer}
     >
       {readOnly && <ReadOnlyBanner />}
+      {project.sourceShareId !== null && <IncompleteImportBanner shareId={project.sourceShareId} />}
       <ConflictBanner projectId={projectId} />
       <ProjectSummaryCard
         project={project}
@@ -108,6 +111,7 @@ export default function ProjectOverview({ project, rooms }) {
       />
       {!readOnly && <AddRoomButton projectId={projectId} />}
       <ProjectLinks links={links} />
+      {readOnly && <ReceivedProjectDetails project={project} />}
       <ActionSheet
         visible={isMenuOpen}
         title={project.title}

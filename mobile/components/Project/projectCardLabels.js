@@ -12,6 +12,13 @@ function getSyncTimeLabel({ syncState, syncedAt }, t, language) {
 
 /** Returns the `{ icon, label, color }` that describes a project's sync state. */
 export function getSyncIndicator(project, t, language) {
+  if (project.missingImportFileCount > 0) {
+    return {
+      icon: "cloud-download-outline",
+      label: t("share:incomplete.label"),
+      color: colors.danger,
+    };
+  }
   if (project.readOnly) {
     return {
       icon: "lock-closed-outline",
