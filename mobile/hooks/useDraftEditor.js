@@ -6,7 +6,8 @@ import { publishDraftDefect } from "../database/defects";
 import { deleteRecord } from "../database/deletion";
 import { listPhotos } from "../database/photos";
 import { getRecord, updateRecord } from "../database/records";
-import { cleanText } from "../utils/text";
+import { MAX_LENGTHS } from "../domain/limits";
+import { cleanText, countCodePoints } from "../utils/text";
 import { useAsyncAction, useRunAction } from "./useAsyncAction";
 import { useAutosavedField } from "./useAutosavedField";
 import { useConfirm, useConfirmDiscard } from "./useConfirm";
@@ -39,7 +40,9 @@ export function useDraftEditor(initialDraft, onClose) {
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const flushText = textField.onBlur;
-  const hasText = cleanText(textField.value) !== "";
+  const text = cleanText(textField.value);
+  const hasText = text !== "";
+  const isTooLong = countCodePoints(text) > MAX_LENGTHS.defectText;
 
   async function discardDraft() {
     flushText();
@@ -49,8 +52,8 @@ export function useDraftEditor(initialDraft, onClose) {
 
   const [publishDraft, isPublishing] = useAsyncAction(async () => {
     setWasSubmitted(true);
-    if (!hasText) return;
-    await publishDraftDefect(database, draft.id, { text: textField.value });
+    if (!hasText || isTooLong) return;
+    await publishDraftDefect(database, draft.id, { text });
     haptics.playSuccess();
     onClose();
   });

@@ -5,6 +5,8 @@ import CopyDefectSheet from "../components/Defect/CopyDefectSheet";
 import DefectActionRows from "../components/Defect/DefectActionRows";
 import DefectForm from "../components/Defect/DefectForm";
 import ReadOnlyDefect from "../components/Defect/ReadOnlyDefect";
+import DefectPinRow from "../components/Plan/DefectPinRow";
+import DefectVisitHistory from "../components/Reinspection/DefectVisitHistory";
 import Card from "../components/ui/Card";
 import IconButton from "../components/ui/IconButton";
 import QueryState from "../components/ui/QueryState";
@@ -52,6 +54,8 @@ export default function DefectDetailPage({ navigation, route }) {
       ) : (
         <DefectForm project={project} defect={defect} photoUsage={photoUsage} />
       )}
+      <DefectPinRow project={project} defect={defect} />
+      <DefectVisitHistory project={project} defect={defect} />
       {!project.readOnly && (
         <Section title={t("detail.reuse")}>
           <Card padded={false}>

@@ -30,7 +30,10 @@ export default function ReferenceNote({ defect, onEdit }) {
     <View style={styles.note}>
       <View style={styles.texts}>
         {Boolean(limitText) && (
-          <AppText variant="secondaryStrong">{compact([limitText, basis]).join(" ")}</AppText>
+          <AppText variant="secondary">
+            <AppText variant="secondaryStrong">{limitText}</AppText>
+            {basis ? ` (${basis})` : ""}
+          </AppText>
         )}
         {details.map((detail) => (
           <AppText key={detail} variant="caption" muted>

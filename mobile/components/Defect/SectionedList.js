@@ -62,11 +62,16 @@ const styles = StyleSheet.create({
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   row: {
     overflow: "hidden",
-    borderBottomWidth: borderWidths.thin,
-    borderBottomColor: colors.divider,
+    borderWidth: borderWidths.thin,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  firstRow: {
+    borderTopWidth: borderWidths.thin,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   footer: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });

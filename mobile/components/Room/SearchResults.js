@@ -2,7 +2,7 @@ import { upperFirst } from "es-toolkit";
 import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { searchCatalog } from "../../catalog/searchCatalog";
+import { loadSearchIndex, searchCatalog } from "../../catalog/searchCatalog";
 import { buildSearchSections } from "../../domain/checklist";
 import SectionedList from "../Defect/SectionedList";
 import Button from "../ui/Button";
@@ -21,6 +21,11 @@ export default function SearchResults({
   const { language } = i18n;
   const listRef = useRef(null);
   const entries = useMemo(() => searchCatalog(searchText, language), [searchText, language]);
+
+  // Building the index would otherwise stall the first keystroke.
+  useEffect(() => {
+    loadSearchIndex();
+  }, []);
 
   useEffect(() => {
     listRef.current?.scrollToTop();

@@ -1,0 +1,13 @@
+import { screen } from "@testing-library/react-native";
+
+import { findButton, pressButton, renderKitchen, toggleCheckbox } from "../inspection/support";
+
+test("4. checking Uneven plaster puts the project in progress and counts 1 in the room", async () => {
+  const app = await renderKitchen();
+
+  await toggleCheckbox(app, "Uneven plaster");
+  await pressButton(app, "Back");
+
+  expect(await findButton("Kitchen, 1 defect")).toBeOnTheScreen();
+  expect(screen.getByText("In progress")).toBeOnTheScreen();
+});

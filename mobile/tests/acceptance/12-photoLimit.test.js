@@ -1,0 +1,15 @@
+import { screen } from "@testing-library/react-native";
+
+import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
+import { findButton, pressButton, renderKitchen } from "../inspection/support";
+
+test("12. with 10 photos, capture is disabled and a message names the limit", async () => {
+  const app = await renderKitchen({ defects: [{ ...UNEVEN_PLASTER, photoCount: 10 }] });
+
+  await pressButton(app, /^Take photo: Uneven plaster/);
+  await screen.findByTestId("photo-view");
+
+  expect(screen.getByText(/^Limit of 10 photos reached/)).toBeOnTheScreen();
+  expect(await findButton("Take photo")).toBeDisabled();
+  expect(await findButton("Choose from gallery")).toBeDisabled();
+});
