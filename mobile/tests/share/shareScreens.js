@@ -1,0 +1,50 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton } from "../projects/support";
+import { createFakeDevice } from "../support/createFakeDevice";
+import { renderApp } from "../support/renderApp";
+import { seedSession } from "../support/seedSession";
+
+const DISPLAYED_CODE = /^\w{4} \w{4} \w{4}$/;
+
+export function renderSender({ device, account }) {
+  return renderApp({
+    device,
+    seed: (database, deviceServices) => seedSession(database, deviceServices, account),
+  });
+}
+
+export async function openSharePage(app) {
+  await pressButton(app, /^Flat 12/);
+  await pressButton(app, "Share by QR");
+}
+
+export async function renderSharePage(sender) {
+  const app = await renderSender(sender);
+  await openSharePage(app);
+  return app;
+}
+
+/** Returns the share id that is printed under the QR code. */
+export async function findDisplayedShareId() {
+  await screen.findByRole("img", { name: "QR code of this project" });
+  const [codeText] = screen.getAllByText(DISPLAYED_CODE);
+  return codeText.props.children.replaceAll(" ", "");
+}
+
+export async function openScanner(app) {
+  await app.user.press(await screen.findByLabelText("Scan QR"));
+}
+
+/** Opens Scan QR on a new phone with no account. `switches` go to `createFakeDevice`. */
+export async function renderScanner(server, switches) {
+  const app = await renderApp({
+    device: createFakeDevice({ apiUrl: server.baseUrl, ...switches }),
+  });
+  await openScanner(app);
+  return app;
+}
+
+export function findReadOnlyBanner() {
+  return screen.findByText("Read-only copy, received by QR code");
+}
