@@ -1,12 +1,10 @@
 import { i18n } from "../../mobile/locales";
 import { expect, test } from "../support/fixtures";
+import { LAYOUTS } from "../support/layouts";
 import { buildSampleProjects, seedProjects } from "../support/sampleProjects";
 
 const VARIANTS = {
-  phone: { language: "en" },
-  "small-ru": { language: "ru", screen: "small" },
-  tablet: { language: "en", screen: "tablet" },
-  "large-text": { language: "en", fontScale: 1.5 },
+  ...LAYOUTS,
   "small-ru-large-text": { language: "ru", screen: "small", fontScale: 1.5 },
 };
 

@@ -22,7 +22,7 @@ function getDeleteMessageKey(project) {
 }
 
 /** `getActions(project)` lists the quick actions of a project summary, for a swipe or a menu. */
-export function useProjectActions({ onDuplicated, onDeleted } = {}) {
+export function useProjectActions({ onDuplicated, onDeleteConfirmed } = {}) {
   const { t } = useTranslation("projects");
   const database = useDatabase();
   const { fileStore } = useDeviceServices();
@@ -57,8 +57,8 @@ export function useProjectActions({ onDuplicated, onDeleted } = {}) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    onDeleteConfirmed?.();
     await deleteRecord(database, fileStore, "projects", project.id);
-    onDeleted?.();
   }
 
   const definitions = {

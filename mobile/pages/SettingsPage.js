@@ -12,13 +12,14 @@ import ListCard from "../components/ui/ListCard";
 import ListRow from "../components/ui/ListRow";
 import Screen from "../components/ui/Screen";
 import Section from "../components/ui/Section";
-import { useSavedDefectCount, useSettings } from "../hooks/useSettings";
+import { useSavedDefects } from "../hooks/useSavedDefects";
+import { useSettings } from "../hooks/useSettings";
 import { version } from "../package.json";
 
 export default function SettingsPage({ navigation }) {
   const { t } = useTranslation("settings");
   const { signerName } = useSettings();
-  const savedDefectCount = useSavedDefectCount();
+  const savedDefectCount = useSavedDefects().data?.length;
   const [isSignerSheetOpen, setIsSignerSheetOpen] = useState(false);
 
   return (

@@ -25,7 +25,7 @@ export default function ProjectOverview({ project, rooms }) {
   const { id: projectId, readOnly, visitCount } = project;
   const { getActions, changeStatus } = useProjectActions({
     onDuplicated: (copy) => navigation.replace("Project", { projectId: copy.id }),
-    onDeleted: () => navigation.goBack(),
+    onDeleteConfirmed: () => navigation.goBack(),
   });
 
   function openPage(routeName) {

@@ -124,3 +124,14 @@ test("an edit keeps a field that changed while the form was open", async () => {
     address: "Pulled address",
   });
 });
+
+test("a reopened form shows the last saved values", async () => {
+  const app = await renderProjectPage();
+  await pressButton(app, "Edit project");
+  await fillField(app, "Area, m²", "54,2");
+  await saveForm(app);
+
+  await pressButton(app, "Edit project");
+
+  expect(await screen.findByLabelText("Area, m²")).toHaveDisplayValue("54.2");
+});
