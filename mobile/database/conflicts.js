@@ -4,9 +4,7 @@ import { COLLECTIONS } from "./collections";
 import { applyEdit, updateRecord } from "./records";
 import { IS_LIVE, selectRows, selectRowsByIds, upsertRows } from "./rows";
 
-const AWAITS_REVIEW = `ownerId IS ? AND resolved = 0 AND ${IS_LIVE}
-  AND (? IS NULL OR projectId = ?)
-  AND (projectId IS NULL OR projectId IN (SELECT id FROM projects WHERE deleted = 0))`;
+const AWAITS_REVIEW = `ownerId IS ? AND resolved = 0 AND ${IS_LIVE} AND (? IS NULL OR projectId = ?)`;
 
 /** Counts the unreviewed conflicts of one project, or of the whole account for a null id. */
 export async function countConflicts(database, projectId = null) {

@@ -47,10 +47,13 @@ export async function deleteRecordRows(transaction, collectionName, id) {
   const isProject = collectionName === "projects";
   // A received project can be removed from the phone, but only as a whole.
   if (!isProject) await assertProjectWritable(transaction, row.projectId);
-  await deleteSubtrees(transaction, collectionName, [row], {
-    keepNumbers: !isProject,
-    deletedAt: transaction.getNow(),
-  });
+  const options = { keepNumbers: !isProject, deletedAt: transaction.getNow() };
+  await deleteSubtrees(transaction, collectionName, [row], options);
+  if (isProject) {
+    // A conflict that this phone has not pulled yet stays: it holds text that the user never saw.
+    const conflicts = await selectRows(transaction, "conflicts", "projectId = ?", [id]);
+    await deleteSubtrees(transaction, "conflicts", conflicts, options);
+  }
 }
 
 /** Deletes a record with its descendants and their files. */

@@ -11,7 +11,6 @@ function defineSyncedTable(tableName, columns) {
       deleted INTEGER NOT NULL DEFAULT 0,
       isDraft INTEGER NOT NULL DEFAULT 0, -- a draft counts nowhere and is never dirty
       dirty INTEGER NOT NULL DEFAULT 0,
-      localVersion INTEGER NOT NULL DEFAULT 0, -- incremented by each local edit
       wasSent INTEGER NOT NULL DEFAULT 0, -- the server may hold this record
       baseRecord TEXT, -- the version that the local edit started from
       syncError TEXT, -- why the server refused this version

@@ -11,8 +11,9 @@ import { createTestDatabase } from "./createTestDatabase";
  * `sync({ intercept })` passes each JSON request and upload through `intercept(config, send)`, so a
  * test can act before or after it. `onProgress`, `signal` and `timeoutMs` are passed on.
  */
-export async function createSyncDevice({ apiUrl, user, token, getNow }) {
+export async function createSyncDevice({ apiUrl, user, token, getNow, createId }) {
   const device = createFakeDevice({ apiUrl });
+  if (createId) device.services.createId = createId;
   const openDatabase = async () =>
     scopeToOwner(await createTestDatabase({ device, getNow }), user.id);
 
