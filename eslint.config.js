@@ -114,7 +114,7 @@ module.exports = defineConfig([
   },
   {
     // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
-    files: ["e2e/**"],
+    files: ["e2e/**", "benchmarks/app/**"],
     rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
   },
 ]);
