@@ -7,6 +7,7 @@ import { createBrowserServices } from "./browser/createBrowserServices";
 import { OverlayHost } from "./browser/overlay";
 import { waitForTestSetup } from "./browser/testBridge";
 import "./browser/sheetLayer.css";
+import "./browser/switch.css";
 import "./browser/toastLayer.css";
 import { getDevApiUrl } from "./getDevApiUrl";
 
