@@ -35,45 +35,50 @@ function listCellCenters(planLength, minCellLength) {
 
 /** Returns the centers of the grid cells in which a label covers none of `spots`. */
 function listFreeCells(spots, planSize, { labelWidth, labelHeight, gap, clearance }) {
-  const coversSpot = ([x, y]) =>
-    spots.some(
-      ([spotX, spotY]) =>
-        Math.abs(spotX - x) < labelWidth / 2 + clearance &&
-        Math.abs(spotY - y) < labelHeight / 2 + clearance,
-    );
   const columnCenters = listCellCenters(planSize.width, labelWidth + gap);
-  return listCellCenters(planSize.height, labelHeight + gap)
-    .flatMap((y) => columnCenters.map((x) => [x, y]))
-    .filter((cell) => !coversSpot(cell));
+  return listCellCenters(planSize.height, labelHeight + gap).flatMap((y) => {
+    const rowSpots = spots.filter(([, spotY]) => Math.abs(spotY - y) < labelHeight / 2 + clearance);
+    return columnCenters
+      .filter((x) => rowSpots.every(([spotX]) => Math.abs(spotX - x) >= labelWidth / 2 + clearance))
+      .map((x) => [x, y]);
+  });
 }
 
 function assignNearestCells(spots, freeCells) {
-  const remainingCells = new Set(freeCells);
-  return spots.map((spot) => {
-    const cell = minBy([...remainingCells], (candidate) => getDistance(spot, candidate));
-    remainingCells.delete(cell);
-    return cell;
+  const remainingCells = [...freeCells];
+  return spots.map(([x, y]) => {
+    const nearestCell = minBy(remainingCells, (cell) => {
+      const deltaX = cell[0] - x;
+      const deltaY = cell[1] - y;
+      return deltaX * deltaX + deltaY * deltaY;
+    });
+    remainingCells.splice(remainingCells.indexOf(nearestCell), 1);
+    return nearestCell;
   });
 }
 
 /** Swaps cells while that shortens the leaders. Two leaders that cross always get shorter. */
-function uncrossLeaders(spots, assignedCells) {
-  const cells = [...assignedCells];
-  const getLength = (spotIndex, cellIndex) => getDistance(spots[spotIndex], cells[cellIndex]);
+function uncrossLeaders(spots, cells) {
+  const distances = spots.map((spot) => cells.map((cell) => getDistance(spot, cell)));
+  const cellIndexes = range(spots.length);
   let hasSwapped = true;
   while (hasSwapped) {
     hasSwapped = false;
-    for (const first of range(spots.length)) {
-      for (const second of range(first)) {
-        const currentLength = getLength(first, first) + getLength(second, second);
-        if (getLength(first, second) + getLength(second, first) < currentLength) {
-          [cells[first], cells[second]] = [cells[second], cells[first]];
+    for (let first = 1; first < spots.length; first++) {
+      for (let second = 0; second < first; second++) {
+        const firstCellIndex = cellIndexes[first];
+        const secondCellIndex = cellIndexes[second];
+        const currentLength = distances[first][firstCellIndex] + distances[second][secondCellIndex];
+        const swappedLength = distances[first][secondCellIndex] + distances[second][firstCellIndex];
+        if (swappedLength < currentLength) {
+          cellIndexes[first] = secondCellIndex;
+          cellIndexes[second] = firstCellIndex;
           hasSwapped = true;
         }
       }
     }
   }
-  return cells;
+  return cellIndexes.map((cellIndex) => cells[cellIndex]);
 }
 
 function buildPin(defect, [x, y], [centerX, centerY], { labelWidth, labelHeight, symbolRadius }) {
