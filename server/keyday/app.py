@@ -1,5 +1,6 @@
 """The API. Run it with `uvicorn --factory keyday.app:create_app`."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
@@ -43,7 +44,7 @@ def create_unconfigured_app() -> FastAPI:
     app = FastAPI(
         title="Keyday API",
         version=version("keyday"),
-        lifespan=_close_resources_on_shutdown,
+        lifespan=_manage_lifespan,
         # The documentation pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
@@ -61,7 +62,9 @@ def create_unconfigured_app() -> FastAPI:
 
 
 @asynccontextmanager
-async def _close_resources_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Without this, a large batch triggers full collections that traverse every imported module.
+    gc.freeze()
     with closing(app.state.resources):
         yield
 

@@ -1,4 +1,4 @@
-from pydantic_core import from_json, to_json
+import orjson
 from sqlalchemy import Engine, create_engine, make_url
 
 POOL_SIZE = 10
@@ -15,7 +15,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Keeps share ids and users' text out of logged exceptions.
         hide_parameters=True,
-        json_serializer=to_json,
-        json_deserializer=from_json,
+        json_serializer=orjson.dumps,
+        json_deserializer=orjson.loads,
         connect_args={"connect_timeout": TIMEOUT_SECONDS, "client_encoding": "utf8"},
     )

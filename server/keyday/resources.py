@@ -17,6 +17,10 @@ class Resources:
         self.settings = settings
         self.engine = create_database_engine(settings.database_url)
         self.database = sessionmaker(self.engine, expire_on_commit=False)
+        # For a single read, where BEGIN and COMMIT would triple the round trips.
+        self.autocommit_database = sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        )
         self.media = MediaStore(settings.media_directory)
         self.notifier = Notifier(settings)
 

@@ -22,8 +22,10 @@ class Record(Base):
         ),
         CheckConstraint("(parent_id IS NULL) = (parent_type IS NULL)", name="parent"),
         CheckConstraint("file_size_bytes > 0", name="file_size_bytes"),
-        Index(None, "owner_id", "revision", unique=True),
-        Index(None, "parent_id", "owner_id"),
+        # The predicate is always true. It hides the index from look-ups by id, for which the
+        # planner would otherwise scan a whole account that its statistics do not cover yet.
+        Index(None, "owner_id", "revision", unique=True, postgresql_where=text("revision > 0")),
+        Index(None, "parent_id"),
         Index(
             "ix_records_stored_files",
             "owner_id",

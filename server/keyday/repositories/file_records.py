@@ -19,7 +19,11 @@ def find_file_record(session: Session, owner_id: UUID, key: RecordKey) -> Record
 
 def list_file_records(session: Session, owner_id: UUID) -> Sequence[Record]:
     return session.scalars(
-        select(Record).where(Record.owner_id == owner_id, Record.record_type.in_(FILE_TYPES))
+        select(Record).where(
+            Record.owner_id == owner_id,
+            Record.record_type.in_(FILE_TYPES),
+            Record.revision > 0,  # The predicate of ix_records_owner_id_revision.
+        )
     ).all()
 
 

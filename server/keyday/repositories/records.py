@@ -1,14 +1,14 @@
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic_core import to_json
+import orjson
 from sqlalchemy import ARRAY, Uuid, any_, cast, func, select, text
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from keyday.models import Record, User
-from keyday.record_types import RECORD_TYPES, Fields, RecordKey
+from keyday.record_types import FILE_TYPES, RECORD_TYPES, Fields, RecordKey
 
 
 class Deletion(NamedTuple):
@@ -35,11 +35,10 @@ class StoredRecord:
         return RecordKey(parent.record_type, self.fields[parent.id_field]) if parent else None
 
 
-class ChangedRecord(NamedTuple):
-    revision: int
+class EncodedList(NamedTuple):
     record_type: str
-    fields: Fields
-    has_file: bool
+    records_json: str
+    last_revision: int
 
 
 HAS_FILE = Record.file_size_bytes.is_not(None)
@@ -63,6 +62,27 @@ UPSERT_RECORDS = text("""
                           THEN coalesce(records.deleted_at, excluded.deleted_at) END
 """)
 
+# PostgreSQL builds each list's JSON, so that a pull neither parses nor encodes a record.
+SELECT_PAGE = text("""
+    WITH page AS (
+        SELECT revision, record_type,
+               CASE WHEN record_type = ANY(:file_types)
+                    THEN (fields::jsonb
+                          || jsonb_build_object('hasFile', file_size_bytes IS NOT NULL))::json
+                    ELSE fields END AS record,
+               sum(fields_size_bytes) OVER (ORDER BY revision) - fields_size_bytes AS offset_bytes
+        FROM records
+        WHERE owner_id = :owner_id AND revision > :after_revision
+          AND revision > 0 -- the predicate of ix_records_owner_id_revision
+        ORDER BY revision
+        LIMIT :max_count
+    )
+    SELECT record_type, json_agg(record ORDER BY revision)::text, max(revision)
+    FROM page
+    WHERE offset_bytes < :max_bytes
+    GROUP BY record_type
+""")
+
 
 def save_records(session: Session, locked_user: User, records: Iterable[StoredRecord]) -> None:
     """Inserts or updates `records`, giving each its own new revision."""
@@ -78,10 +98,12 @@ def save_records(session: Session, locked_user: User, records: Iterable[StoredRe
                 "revision": revision,
                 "fields": record.fields,
                 "deleted": not record.is_live,
-                "deletions": [] if record.is_live else record.deletions,
+                "deletions": [] if record.is_live else list(map(list, record.deletions)),
             }
         )
-    session.execute(UPSERT_RECORDS, {"owner_id": locked_user.id, "rows": to_json(rows).decode()})
+    session.execute(
+        UPSERT_RECORDS, {"owner_id": locked_user.id, "rows": orjson.dumps(rows).decode()}
+    )
     locked_user.revision += len(rows)
 
 
@@ -100,30 +122,18 @@ def load_children(
     return {record.key: record for record in records if record.parent_key in parent_keys}
 
 
-def list_changed_records(
+def load_page(
     session: Session, owner_id: UUID, after_revision: int, max_count: int, max_bytes: int
-) -> Sequence[ChangedRecord]:
+) -> list[EncodedList]:
     """Returns the oldest changes, up to and including the one that crosses `max_bytes`."""
-    running_bytes = func.sum(Record.fields_size_bytes).over(order_by=Record.revision)
-    page = (
-        select(
-            Record.revision,
-            Record.record_type,
-            Record.fields,
-            HAS_FILE.label("has_file"),
-            (running_bytes - Record.fields_size_bytes).label("preceding_bytes"),
-        )
-        .where(Record.owner_id == owner_id, Record.revision > after_revision)
-        .order_by(Record.revision)
-        .limit(max_count)
-        .subquery()
-    )
-    rows = session.execute(
-        select(page.c.revision, page.c.record_type, page.c.fields, page.c.has_file)
-        .where(page.c.preceding_bytes < max_bytes)
-        .order_by(page.c.revision)
-    ).all()
-    return [ChangedRecord(*row) for row in rows]
+    parameters = {
+        "owner_id": owner_id,
+        "after_revision": after_revision,
+        "max_count": max_count,
+        "max_bytes": max_bytes,
+        "file_types": list(FILE_TYPES),
+    }
+    return [EncodedList(*row) for row in session.execute(SELECT_PAGE, parameters)]
 
 
 def _select_by_ids(

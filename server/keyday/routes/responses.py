@@ -5,7 +5,6 @@ from typing import Any
 
 from fastapi import Response
 from fastapi.responses import FileResponse
-from pydantic_core import to_json
 
 from keyday.errors import STATUS_BY_ERROR_CODE, ErrorCode, ErrorResponse
 from keyday.record_types import FileType
@@ -13,6 +12,7 @@ from keyday.services.files import Download
 
 ResponseDescriptions = dict[int | str, dict[str, Any]]
 
+JSON = "application/json"
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 
@@ -31,11 +31,6 @@ def describe_download(file_type: FileType) -> ResponseDescriptions:
         200: {"content": {file_type.media_type: {"schema": BINARY_SCHEMA}}},
         **describe_errors("not_found", "file_missing"),
     }
-
-
-def build_json_response(content: dict[str, Any]) -> Response:
-    """Sends stored records without validating them against the response model a second time."""
-    return Response(to_json(content), media_type="application/json")
 
 
 def build_file_response(download: Download) -> Response:

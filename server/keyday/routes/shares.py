@@ -1,7 +1,8 @@
+import orjson
 from fastapi import APIRouter, Response
 
 from keyday.routes.dependencies import AppResources, CurrentPrincipal, IpAddress, RecordId, ShareId
-from keyday.routes.responses import build_json_response, describe_errors
+from keyday.routes.responses import JSON, describe_errors
 from keyday.schemas.shares import ShareRequest, ShareResponse, ShareSnapshot
 from keyday.services import share_access, shares
 
@@ -38,4 +39,5 @@ def revoke_share(share_id: ShareId, resources: AppResources, principal: CurrentP
 def get_share_snapshot(
     share_id: ShareId, resources: AppResources, ip_address: IpAddress
 ) -> Response:
-    return build_json_response(share_access.open_share(resources, share_id, ip_address))
+    snapshot = share_access.open_share(resources, share_id, ip_address)
+    return Response(orjson.dumps(snapshot), media_type=JSON)

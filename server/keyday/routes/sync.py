@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from keyday.routes.dependencies import AppResources, CurrentPrincipal
-from keyday.routes.responses import build_json_response, describe_errors
+from keyday.routes.responses import JSON, describe_errors
 from keyday.schemas.cursor import EncodedCursor
 from keyday.schemas.sync import PullResponse, PushRequest, PushResponse
 from keyday.services import sync
@@ -23,4 +23,4 @@ def pull_changes(
     resources: AppResources, principal: CurrentPrincipal, since: EncodedCursor = ""
 ) -> Response:
     """Returns the next page of records changed after the cursor `since`."""
-    return build_json_response(sync.pull_page(resources, principal.user_id, since))
+    return Response(sync.pull_page(resources, principal.user_id, since), media_type=JSON)

@@ -2,7 +2,6 @@
 
 from datetime import date
 from typing import Annotated, Literal
-from uuid import UUID
 
 from pydantic import Field, StrictBool, StrictFloat, StrictInt, field_validator
 
@@ -12,7 +11,7 @@ from keyday.schemas.base import Language, Schema, Timestamp, limit_text
 
 
 class SyncedRecord(Schema):
-    id: UUID
+    id: values.Id
     updated_at: Timestamp
     deleted: StrictBool = False
 
@@ -42,7 +41,7 @@ class Project(SyncedRecord):
 
 
 class Room(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     name: Annotated[str, limit_text(40, min_length=1)]
     zone: Annotated[str, limit_text(40)] = ""
     order: Annotated[StrictInt, Field(ge=0, le=1_000_000)]
@@ -56,14 +55,14 @@ class Room(SyncedRecord):
 
 
 class Visit(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     visit_date: date
     completed: StrictBool = False
     created_at: Timestamp
 
 
 class DefectRecord(SyncedRecord):
-    room_id: UUID
+    room_id: values.Id
     category_id: values.CategoryId
     catalog_defect_id: Annotated[str, limit_text(80)] | None = None
     text: values.DefectText
@@ -73,7 +72,7 @@ class DefectRecord(SyncedRecord):
     status: Literal["open", "fixed", "disputed"]
     created_at: Timestamp
     text_translations: values.Translations | None = None
-    saved_defect_id: UUID | None = None
+    saved_defect_id: values.Id | None = None
     label: values.DefectLabel | None = None
     former_label: values.DefectLabel | None = None
     measured_value: values.Measurement | None = None
@@ -86,7 +85,7 @@ class DefectRecord(SyncedRecord):
     norm_ref: Annotated[str, limit_text(200)] | None = ""
     reference_edited: StrictBool = False
     pin: values.Pin | None = None
-    visit_id: UUID | None = None
+    visit_id: values.Id | None = None
 
     @field_validator("norm_ref")
     @classmethod
@@ -95,31 +94,31 @@ class DefectRecord(SyncedRecord):
 
 
 class Photo(SyncedRecord):
-    defect_id: UUID
+    defect_id: values.Id
     width: values.ImageDimension
     height: values.ImageDimension
     taken_at: Timestamp
     markup: list[values.MarkupShape] = Field(default=[], max_length=30, fail_fast=True)
-    visit_id: UUID | None = None
+    visit_id: values.Id | None = None
 
 
 class VisitResult(SyncedRecord):
-    defect_id: UUID
-    visit_id: UUID
+    defect_id: values.Id
+    visit_id: values.Id
     result: Literal["fixed", "not_fixed"] | None = None
     note: values.Note = ""
     previous_status: Literal["open", "disputed"] = "open"
 
 
 class FloorPlan(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     width: values.ImageDimension
     height: values.ImageDimension
     created_at: Timestamp
 
 
 class MeterReading(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     kind: Literal["electricity", "cold_water", "hot_water", "heat", "gas", "other"]
     serial_number: Annotated[str, limit_text(40)] = ""
     reading: Annotated[StrictFloat, Field(ge=0, le=1e9)] | None = None
@@ -127,16 +126,16 @@ class MeterReading(SyncedRecord):
 
 
 class HandoverItem(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     name: Annotated[str, limit_text(80, min_length=1)]
     quantity: Annotated[StrictInt, Field(ge=1, le=9999)]
     created_at: Timestamp
 
 
 class Signature(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     document_type: Literal["certificate", "reinspection"]
-    visit_id: UUID | None = None
+    visit_id: values.Id | None = None
     party: Literal["client", "developer", "inspector"]
     signer_name: values.Name = ""
     refused: StrictBool = False
@@ -147,7 +146,7 @@ class Signature(SyncedRecord):
 
 
 class DocumentExport(SyncedRecord):
-    project_id: UUID
+    project_id: values.Id
     type: Literal["report", "certificate", "reinspection"]
     created_at: Timestamp
     verdict: values.Verdict | None = None
@@ -157,7 +156,7 @@ class DocumentExport(SyncedRecord):
     part_number: values.PartNumber = 1
     part_count: values.PartNumber = 1
     content_hash: values.ContentHash = ""
-    visit_id: UUID | None = None
+    visit_id: values.Id | None = None
     signature_count: Annotated[StrictInt, Field(ge=0, le=3)] = 0
 
 
@@ -175,9 +174,9 @@ class CompanyProfile(SyncedRecord):
 
 
 class Conflict(SyncedRecord):
-    project_id: UUID | None = None
+    project_id: values.Id | None = None
     record_type: values.ConflictRecordType
-    record_id: UUID
+    record_id: values.Id
     older_values: values.OlderValues
     created_at: Timestamp
     resolved: StrictBool = False

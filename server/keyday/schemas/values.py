@@ -30,6 +30,14 @@ ConflictRecordType = Literal[
     "companyProfiles",
 ]
 
+# A string, because building and formatting `UUID` objects would double the cost of validation.
+Id = Annotated[
+    str,
+    StringConstraints(
+        pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$", to_lower=True
+    ),
+    Field(json_schema_extra={"format": "uuid"}),
+]
 Name = Annotated[str, limit_text(120)]
 Note = Annotated[str, limit_text(1000)]
 CategoryId = Annotated[str, limit_text(40, min_length=1)]
@@ -68,10 +76,14 @@ class MarkupShape(Schema):
     points: Annotated[list[Point], Field(min_length=2, max_length=300, fail_fast=True)]
 
 
-def _check_older_values_size(values: dict[str, JsonValue]) -> dict[str, JsonValue]:
-    if len(to_json(values)) > MAX_OLDER_VALUES_BYTES:
+def _check_older_values(values: dict[str, JsonValue]) -> dict[str, JsonValue]:
+    encoded_values = to_json(values)
+    if len(encoded_values) > MAX_OLDER_VALUES_BYTES:
         raise PydanticCustomError("too_long", "olderValues exceeds MAX_OLDER_VALUES_BYTES")
+    # Escaped backslashes are removed first, so that only a real NUL matches.
+    if rb"\u0000" in encoded_values.replace(rb"\\", b""):
+        raise PydanticCustomError("string_pattern_mismatch", "olderValues contains NUL")
     return values
 
 
-OlderValues = Annotated[dict[str, JsonValue], AfterValidator(_check_older_values_size)]
+OlderValues = Annotated[dict[str, JsonValue], AfterValidator(_check_older_values)]

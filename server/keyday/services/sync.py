@@ -1,14 +1,14 @@
 from collections.abc import Iterable, Sequence
-from typing import Any
 from uuid import UUID
 
+import orjson
 from sqlalchemy.orm import Session
 
 from keyday.clock import format_timestamp, get_now
 from keyday.errors import ApiError
 from keyday.limits import MAX_PAGE_BYTES, MAX_PAGE_RECORDS
 from keyday.models import User
-from keyday.record_types import FILE_TYPES, RECORD_TYPES, RecordKey
+from keyday.record_types import RECORD_TYPES, RecordKey
 from keyday.repositories import applied_batches, records, shares, users
 from keyday.repositories.records import StoredRecord
 from keyday.resources import Resources
@@ -43,25 +43,23 @@ def push_batch(resources: Resources, principal: Principal, request: PushRequest)
     notify_other_devices(resources, principal, user)
 
 
-def pull_page(resources: Resources, user_id: UUID, since: str | None) -> dict[str, Any]:
-    """Returns a `PullResponse` in its wire form. The records were validated when pushed."""
+def pull_page(resources: Resources, user_id: UUID, since: str | None) -> bytes:
+    """Returns a `PullResponse` as JSON. The records were validated when they were pushed."""
     with resources.database.begin() as session:
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         user = users.get_user(session, user_id)
-        changed_records = records.list_changed_records(
+        page = records.load_page(
             session, user_id, _decode_revision(user, since), MAX_PAGE_RECORDS, MAX_PAGE_BYTES
         )
-    last_revision = changed_records[-1].revision if changed_records else user.revision
-    page: dict[str, Any] = {
-        "cursor": Cursor(user.epoch, last_revision).encode(),
-        "hasMore": last_revision < user.revision,
-        **{record_type: [] for record_type in RECORD_TYPES},
-    }
-    for record in changed_records:
-        if record.record_type in FILE_TYPES:
-            record.fields["hasFile"] = record.has_file
-        page[record.record_type].append(record.fields)
-    return page
+    last_revision = max((entry.last_revision for entry in page), default=user.revision)
+    return orjson.dumps(
+        {
+            "cursor": Cursor(user.epoch, last_revision).encode(),
+            "hasMore": last_revision < user.revision,
+            **{record_type: [] for record_type in RECORD_TYPES},
+            **{entry.record_type: orjson.Fragment(entry.records_json) for entry in page},
+        }
+    )
 
 
 def build_changes_event(user: User) -> ChangesWaitingEvent:

@@ -39,7 +39,7 @@ def authenticate_token(resources: Resources, token: str) -> Principal:
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     session_id = UUID(claims["jti"])
-    with resources.database.begin() as session:
+    with resources.autocommit_database() as session:
         user_id = user_sessions.find_session_user_id(session, session_id)
     if user_id is None:
         raise InvalidTokenError

@@ -88,6 +88,6 @@ header { display: flex; align-items: center; gap: 8px; margin-bottom: 8px; }
 
 .critical, .rejected { background: #fee2e2; color: #b91c1c; }
 .major, .accepted_with_defects { background: #ffedd5; color: #9a3412; }
-.minor { background: var(--divider); color: #475569; }
+.minor, .neutral { background: var(--divider); color: #475569; }
 .accepted { background: #dcfce7; color: #166534; }
 .notice { background: #fef3c7; color: #92400e; }

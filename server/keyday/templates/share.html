@@ -37,8 +37,10 @@
           <span class="muted">
             PDF
             {% if export.documentNumber %} · {{ texts.document_number.format(number=export.documentNumber) }}{% endif %}
-            {% if export.partCount > 1 %} · {{ texts.part.format(number=export.partNumber, count=export.partCount) }}{% endif %}
           </span>
+          {% if export.partCount > 1 %}
+          <span class="chip neutral">{{ texts.part.format(number=export.partNumber, count=export.partCount) }}</span>
+          {% endif %}
           {% if export.verdict %}
           <span class="chip {{ export.verdict }}">{{ texts.verdict[export.verdict] }}</span>
           {% endif %}

@@ -97,11 +97,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "owner_id", "record_type", name=op.f("pk_records")),
     )
     op.create_index(
-        op.f("ix_records_owner_id_revision"), "records", ["owner_id", "revision"], unique=True
+        op.f("ix_records_owner_id_revision"),
+        "records",
+        ["owner_id", "revision"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
-    op.create_index(
-        op.f("ix_records_parent_id_owner_id"), "records", ["parent_id", "owner_id"], unique=False
-    )
+    op.create_index(op.f("ix_records_parent_id"), "records", ["parent_id"], unique=False)
     op.create_index(
         "ix_records_stored_files",
         "records",
@@ -167,7 +169,7 @@ def downgrade() -> None:
         postgresql_include=["file_size_bytes"],
         postgresql_where=sa.text("file_size_bytes IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_records_parent_id_owner_id"), table_name="records")
+    op.drop_index(op.f("ix_records_parent_id"), table_name="records")
     op.drop_index(op.f("ix_records_owner_id_revision"), table_name="records")
     op.drop_table("records")
     op.drop_table("applied_batches")

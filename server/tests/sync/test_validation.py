@@ -121,6 +121,7 @@ def test_value_is_limited(phone, record_type, field, largest_valid, smallest_inv
         ("defects", "pin", {"x": "0.5", "y": 0}),
         ("photos", "markup", build_markup(coordinate='"/><b>')),
         ("companyProfiles", "logo", '/9j/"><b>'),
+        ("conflicts", "olderValues", {"limitBasis": {"en": "NUL \0"}}),
         ("conflicts", "olderValues", {"text": "lone surrogate \ud83d"}),
         ("conflicts", "olderValues", {"\ud83d": "text"}),
         ("conflicts", "olderValues", {"measuredValue": float("inf")}),
