@@ -1,7 +1,6 @@
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 16;
-// Chromium follows a touch of under a second with a click.
-const LONG_PRESS_DURATION_MS = 1300;
+const LONG_PRESS_DURATION_MS = 700;
 const CENTER = [0.5, 0.5];
 
 // prettier-ignore
@@ -25,10 +24,15 @@ export function createGestures(page, cdpSession) {
     return positions.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
   }
 
+  // The page's own timer measures the hold, so a busy machine cannot shorten it.
+  async function startTouch(points, holdDurationMs) {
+    await dispatchTouch("touchStart", points);
+    await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), holdDurationMs);
+  }
+
   /** Each keyframe holds one point for each finger. */
   async function performTouch(keyframes, holdDurationMs = 0) {
-    await dispatchTouch("touchStart", keyframes[0]);
-    await page.waitForTimeout(holdDurationMs);
+    await startTouch(keyframes[0], holdDurationMs);
     for (let index = 1; index < keyframes.length; index++) {
       for (let step = 1; step <= STEP_COUNT; step++) {
         const points = interpolatePoints(keyframes[index - 1], keyframes[index], step / STEP_COUNT);
@@ -50,7 +54,9 @@ export function createGestures(page, cdpSession) {
     tapAt: (locator, position) => draw(locator, [position]),
 
     async longPress(locator) {
-      await performTouch([await getPoints(locator, [CENTER])], LONG_PRESS_DURATION_MS);
+      await startTouch(await getPoints(locator, [CENTER]), LONG_PRESS_DURATION_MS);
+      // After touchEnd, Chromium would click on whatever the long press has opened.
+      await dispatchTouch("touchCancel", []);
     },
     async drag(sourceLocator, targetLocator, targetPosition = CENTER) {
       const start = await getPoints(sourceLocator, [CENTER]);
