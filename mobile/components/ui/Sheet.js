@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import {
-  NavigationProvider,
+  NavigationContext,
+  NavigationRouteContext,
   useIsFocused,
   useNavigation,
   useRoute,
@@ -30,11 +31,13 @@ export default function Sheet({ visible, ...panelProps }) {
   // A Portal renders outside the page's tree, so the page's navigation context is provided again.
   return (
     <Portal>
-      <NavigationProvider navigation={navigation} route={route}>
-        <InsideSheetContext value>
-          <SheetPanel {...panelProps} />
-        </InsideSheetContext>
-      </NavigationProvider>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <InsideSheetContext value>
+            <SheetPanel {...panelProps} />
+          </InsideSheetContext>
+        </NavigationRouteContext>
+      </NavigationContext>
     </Portal>
   );
 }
