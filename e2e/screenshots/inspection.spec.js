@@ -65,6 +65,13 @@ for (const [layoutName, phoneOptions] of Object.entries(LAYOUTS)) {
     }
     const getButton = (name) => page.getByRole("button", { name, exact: true });
 
+    async function fillDescription() {
+      const field = page.getByLabel(labels.description);
+      // Filling a field while its sheet slides in would scroll the page.
+      await expect(field).toBeInViewport({ ratio: 1 });
+      await field.fill(labels.customText);
+    }
+
     test.beforeEach(async ({ launchPhone }) => {
       phone = await launchWithKitchen(launchPhone, phoneOptions);
       page = phone.page;
@@ -93,7 +100,7 @@ for (const [layoutName, phoneOptions] of Object.entries(LAYOUTS)) {
       await phone.tapButton(labels.custom);
       await phone.tapButton(labels.quickShot);
       await phone.tapButton(labels.shutter);
-      await page.getByLabel(labels.description).fill(labels.customText);
+      await fillDescription();
       await saveWhenVisible(getButton(labels.firstPhoto), "custom-defect");
     });
 
@@ -118,7 +125,7 @@ for (const [layoutName, phoneOptions] of Object.entries(LAYOUTS)) {
       await saveWhenVisible(getButton(/^D-1\.1/), "all-defects");
       await phone.navigate("MyDefects");
       await phone.tapButton(labels.newSavedDefect);
-      await page.getByLabel(labels.description).fill(labels.customText);
+      await fillDescription();
       await saveWhenVisible(getButton(labels.save), "my-defect-form");
       await phone.tapButton(labels.save);
       await saveWhenVisible(getButton(new RegExp(`^${labels.customText}`)), "my-defects");

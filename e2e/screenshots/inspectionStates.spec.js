@@ -6,11 +6,15 @@ async function saveState(phone, expectedText, name) {
   await phone.saveScreenshot(`inspection/state-${name}`);
 }
 
-test("room menu, categories and a tab with nothing typical", async ({ launchPhone }) => {
+function waitForViewfinder({ page }) {
+  return page.waitForFunction(() => document.querySelector("video")?.currentTime > 0);
+}
+
+test("room menu, categories and a short tab", async ({ launchPhone }) => {
   const phone = await launchWithKitchen(launchPhone);
   await phone.openRoom({ roomId: phone.seeded.emptyRoomId, categoryId: "plumbing" });
   await phone.page.getByRole("switch", { name: "Room done" }).tap();
-  await saveState(phone, /^Show \d+ more defects/, "room-nothing-typical");
+  await saveState(phone, /^Show \d+ more defects/, "room-short-tab");
   await phone.tapButton("More actions");
   await saveState(phone, "Choose categories", "room-menu");
   await phone.tapButton("Choose categories");
@@ -60,6 +64,7 @@ test("photo limit", async ({ launchPhone }) => {
   await phone.openDefect();
   await saveState(phone, /^Limit of 10 photos/, "detail-photo-limit");
   await phone.navigate("Camera", { defectId: phone.seeded.defectId });
+  await waitForViewfinder(phone);
   await phone.page.getByRole("switch", { name: "Torch" }).tap();
   await saveState(phone, /^Limit of 10 photos/, "camera-photo-limit");
 });
@@ -83,9 +88,20 @@ test("camera permission denied", async ({ launchPhone }) => {
   await saveState(phone, "Camera access is off", "camera-denied");
 });
 
+test("camera that does not start", async ({ launchPhone }) => {
+  const phone = await launchWithKitchen(launchPhone);
+  await phone.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Camera is in use", "NotReadableError"));
+  });
+  await phone.navigate("Camera", { defectId: phone.seeded.plainDefectId });
+  await saveState(phone, "The camera didn't start", "camera-error");
+});
+
 test("gallery file that is no image", async ({ launchPhone }) => {
   const phone = await launchWithKitchen(launchPhone);
   await phone.navigate("Camera", { defectId: phone.seeded.plainDefectId });
+  await waitForViewfinder(phone);
   const galleryButton = phone.page.getByRole("button", { name: "Choose from gallery" });
   await phone.pickFromGallery(galleryButton, [Buffer.from("plain text")]);
   await saveState(phone, /^This file is not an image/, "camera-not-an-image");

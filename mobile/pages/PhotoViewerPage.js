@@ -22,9 +22,11 @@ export default function PhotoViewerPage({ navigation, route }) {
   const [selectedIndex, setSelectedIndex] = useState(null);
 
   if (!query.data?.photos.length) {
+    // A defect whose last photo was deleted is reported like a deleted defect.
+    const emptyQuery = query.data ? { data: null } : query;
     return (
       <Screen closable dark={query.isPending} scroll={false}>
-        {!query.isPending && <QueryState query={query.data ? { data: null } : query} />}
+        {!query.isPending && <QueryState query={emptyQuery} />}
       </Screen>
     );
   }
@@ -62,7 +64,7 @@ export default function PhotoViewerPage({ navigation, route }) {
       {photo.uploadState === "failed" && (
         <Banner
           tone="danger"
-          icon="cloud-offline"
+          icon="warning"
           message={t("viewer.uploadFailed")}
           style={styles.banner}
         />

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -74,6 +74,12 @@ export default function CaptureScreen({
   useEffect(() => {
     if (permission === "undetermined") requestPermission();
   }, [permission, requestPermission]);
+
+  // The keyboard of the previous page would cover the shutter.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   useBackButton(handleClose, isFocused);
 
   const headerProps = { title, subtitle, closable: true, scroll: false, onBack: handleClose };

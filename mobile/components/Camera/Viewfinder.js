@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: radii.round,
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.text,
   },
 });

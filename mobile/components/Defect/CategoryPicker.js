@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { CATEGORIES } from "../../catalog/categories";
 import FilterChips from "../ui/FilterChips";
+import { listCategoryOptions } from "./defectOptions";
 
 export default function CategoryPicker({ value, onChange }) {
   const { t, i18n } = useTranslation("inspection");
@@ -9,7 +9,7 @@ export default function CategoryPicker({ value, onChange }) {
     <FilterChips
       wrap
       label={t("fields.category")}
-      options={CATEGORIES.map(({ id, name }) => ({ value: id, label: name[i18n.language] }))}
+      options={listCategoryOptions(i18n.language)}
       value={value}
       onChange={onChange}
     />

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { CATEGORIES } from "../../catalog/categories";
-import { DEFECT_STATUSES, SEVERITIES } from "../../domain/enums";
+import { SEVERITIES } from "../../domain/enums";
 import { spacing } from "../../styles/tokens";
 import SearchField from "../ui/SearchField";
+import { listCategoryOptions, listStatusOptions } from "./defectOptions";
 import FilterMenu from "./FilterMenu";
 
 export default function DefectFilterBar({ filter, onChange }) {
@@ -31,16 +31,13 @@ export default function DefectFilterBar({ filter, onChange }) {
         />
         <FilterMenu
           label={t("fields.status")}
-          options={DEFECT_STATUSES.map((value) => ({
-            value,
-            label: t(`common:defectStatus.${value}`),
-          }))}
+          options={listStatusOptions(t)}
           value={filter.status}
           onChange={(status) => onChange({ ...filter, status })}
         />
         <FilterMenu
           label={t("fields.category")}
-          options={CATEGORIES.map(({ id, name }) => ({ value: id, label: name[i18n.language] }))}
+          options={listCategoryOptions(i18n.language)}
           value={filter.categoryId}
           onChange={(categoryId) => onChange({ ...filter, categoryId })}
         />

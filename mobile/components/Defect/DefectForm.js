@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { getDefectText } from "../../domain/defects";
-import { DEFECT_STATUSES } from "../../domain/enums";
 import { MAX_LENGTHS } from "../../domain/limits";
 import { useAutosavedField } from "../../hooks/useAutosavedField";
 import { useDefectActions } from "../../hooks/useDefectActions";
 import DefectPhotos from "../Photo/DefectPhotos";
 import SegmentedControl from "../ui/SegmentedControl";
+import SelectField from "../ui/SelectField";
 import TextField from "../ui/TextField";
+import { listCategoryOptions, listStatusOptions } from "./defectOptions";
 import DescriptionField from "./DescriptionField";
 import MeasurementField from "./MeasurementField";
 import SaveIndicator from "./SaveIndicator";
@@ -49,12 +50,17 @@ export default function DefectForm({ project, defect, photoUsage }) {
         maxLength={MAX_LENGTHS.comment}
         {...commentField}
       />
+      {defect.catalogDefectId === null && (
+        <SelectField
+          label={t("fields.category")}
+          options={listCategoryOptions(i18n.language)}
+          value={defect.categoryId}
+          onChange={(categoryId) => updateDefect(defect, { categoryId })}
+        />
+      )}
       <SegmentedControl
         label={t("fields.status")}
-        options={DEFECT_STATUSES.map((value) => ({
-          value,
-          label: t(`common:defectStatus.${value}`),
-        }))}
+        options={listStatusOptions(t)}
         value={defect.status}
         onChange={(status) => changeStatus(defect, status)}
       />

@@ -63,15 +63,18 @@ const styles = StyleSheet.create({
   row: {
     overflow: "hidden",
     borderWidth: borderWidths.thin,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   firstRow: {
-    borderTopWidth: borderWidths.thin,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  lastRow: {
+    borderBottomWidth: borderWidths.thin,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   footer: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });

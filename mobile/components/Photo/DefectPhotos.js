@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xxs,
-    padding: spacing.xs,
+    padding: spacing.xxs,
     borderWidth: borderWidths.thin,
     borderStyle: "dashed",
     borderColor: colors.primaryBorder,

@@ -59,7 +59,7 @@ export default function PhotoThumbnail({ photo, size, fit = "cover", label, onPr
       )}
       {hasFailedUpload && (
         <View style={styles.failureBadge}>
-          <Icon name="cloud-offline" size={iconSizes.xs} color={colors.white} />
+          <Icon name="warning" size={iconSizes.xs} color={colors.white} />
         </View>
       )}
     </Container>

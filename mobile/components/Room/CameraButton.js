@@ -34,7 +34,7 @@ export default function CameraButton({ name, photoCount = 0, hasFailedUpload = f
           filled
           count={photoCount}
           tone={hasFailedUpload ? "danger" : "success"}
-          icon={hasFailedUpload ? "cloud-offline" : "checkmark-sharp"}
+          icon={hasFailedUpload ? "warning" : "checkmark-sharp"}
           style={styles.badge}
         />
       )}

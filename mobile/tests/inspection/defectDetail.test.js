@@ -72,6 +72,15 @@ test("a changed status shows on the row", async () => {
   expect(await findButton("Details: Uneven plaster, Major, Disputed")).toBeOnTheScreen();
 });
 
+test("a custom defect can be moved to another category", async () => {
+  const app = await renderDefect(LOOSE_PIPE_BOX);
+
+  await pressButton(app, "Category, Walls");
+  await selectOption(app, "Plumbing");
+
+  expect(await screen.findByText("Kitchen · Plumbing")).toBeOnTheScreen();
+});
+
 test("deleting the defect returns to its unchecked row", async () => {
   const app = await renderDefect();
 
