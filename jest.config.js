@@ -54,6 +54,8 @@ function createPhoneProject(preset, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A process grows with each test file that loads the app.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createPhoneProject(iosPreset, ["**/*.test.js"]),
     createPhoneProject(androidPreset, ["**/tests/{acceptance,device}/*.test.js"]),
