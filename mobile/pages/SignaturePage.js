@@ -18,6 +18,8 @@ export default function SignaturePage({ navigation, route }) {
 
   if (decision) return <SignatureForm {...decision} party={party} language={options.language} />;
 
+  // Cached content can be older than an edit that was saved just before this page opened.
+  const isCurrent = query.isFetchedAfterMount || !query.isFetching;
   const handleDecide = (refused) => setDecision({ refused, source: query.data });
 
   return (
@@ -27,11 +29,12 @@ export default function SignaturePage({ navigation, route }) {
       title={t("signing.reviewTitle")}
       subtitle={t(`party.${party}`)}
       footer={
+        isCurrent &&
         query.data && (
           <ButtonRow>
             <Button
               variant="secondary"
-              label={t("signature.refused")}
+              label={t("signing.refuse")}
               onPress={() => handleDecide(true)}
             />
             <Button label={t("signing.continue")} onPress={() => handleDecide(false)} />

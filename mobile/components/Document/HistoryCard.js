@@ -25,7 +25,7 @@ export default function HistoryCard({ documentExport, onOpen, onShowActions }) {
   const { type, documentNumber, createdAt, verdict, signatureCount, language, filePath } =
     documentExport;
   const title = joinDetails([t(`type.${type}`), formatPartLabel(documentExport, i18n.language)]);
-  const details = joinDetails([
+  const details = compact([
     documentNumber && t("pdf:number", { documentNumber }),
     formatDateTime(createdAt, i18n.language),
   ]);
@@ -46,16 +46,20 @@ export default function HistoryCard({ documentExport, onOpen, onShowActions }) {
   return (
     <Card padded={false} style={styles.card}>
       <Touchable
-        aria-label={[title, details, ...chips.map((chip) => chip.label)].join(", ")}
+        aria-label={[title, ...details, ...chips.map((chip) => chip.label)].join(", ")}
         onPress={onOpen}
         style={styles.body}
       >
         <IconTile name={TYPE_ICONS[type]} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" muted>
-            {details}
-          </AppText>
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <AppText key={detail} variant="caption" muted>
+                {detail}
+              </AppText>
+            ))}
+          </View>
           {chips.length > 0 && (
             <View style={styles.chips}>
               {chips.map((chip) => (
@@ -67,7 +71,7 @@ export default function HistoryCard({ documentExport, onOpen, onShowActions }) {
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
-        label={t("history.actions", { name: `${title}, ${details}` })}
+        label={t("history.actions", { name: [title, ...details].join(", ") })}
         color={colors.textMuted}
         onPress={onShowActions}
         style={styles.actionsButton}
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", marginBottom: spacing.md },
   body: { flex: 1, flexDirection: "row", gap: spacing.md, padding: spacing.md, paddingRight: 0 },
   texts: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.sm },
   actionsButton: { alignSelf: "flex-start", marginTop: spacing.sm },
 });

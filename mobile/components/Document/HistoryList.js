@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { formatPartLabel, joinDetails } from "../../documents/formatting";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useDocumentFiles } from "../../hooks/useDocumentFiles";
@@ -15,7 +16,7 @@ import ReadOnlyBanner from "../ui/ReadOnlyBanner";
 import HistoryCard from "./HistoryCard";
 
 export default function HistoryList({ documentExports, readOnly }) {
-  const { t } = useTranslation("documents");
+  const { t, i18n } = useTranslation("documents");
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { openDocument, shareDocument, deleteDocument } = useDocumentFiles();
@@ -85,7 +86,10 @@ export default function HistoryList({ documentExports, readOnly }) {
         <ActionSheet
           visible
           title={t(`type.${selectedExport.type}`)}
-          subtitle={selectedExport.fileName}
+          subtitle={joinDetails([
+            t("pdf:number", { documentNumber: selectedExport.documentNumber }),
+            formatPartLabel(selectedExport, i18n.language),
+          ])}
           actions={actions}
           onClose={() => setSelectedExport(null)}
         />

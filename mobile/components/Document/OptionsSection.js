@@ -50,7 +50,7 @@ export default function OptionsSection({ source, options, onChange }) {
         />
         <ListRow
           title={t("company.title")}
-          value={company?.name}
+          subtitle={company?.name}
           onPress={() => navigation.navigate("CompanyProfile")}
         />
       </ListCard>

@@ -52,7 +52,7 @@ export default function SignatureForm({ source, party, refused, language }) {
         />
       }
     >
-      <OutcomeBanner source={source} language={language} />
+      <OutcomeBanner hideMessage source={source} language={language} />
       <FormTextField
         name="signerName"
         label={t(refused ? "signing.refusingName" : "signing.name")}

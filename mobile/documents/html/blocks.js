@@ -84,13 +84,15 @@ export function renderTable(columns, items, className) {
 }
 
 /** Starts a new page, except at the start of a part, which has only its header above. */
-export function renderPageTitle(title, { numberText, isPartStart }) {
+export function renderPageTitle(title, { numberText, isPartStart }, className) {
   if (isPartStart) return html`<h2>${title}</h2>`;
-  return html`<h2 class="page-title">${title} <span class="muted">${numberText}</span></h2>`;
+  return html`<h2 class="page-title ${className}">
+    ${title} <span class="muted">${numberText}</span>
+  </h2>`;
 }
 
 /** Returns the section that opens an annex with the title at `titleKey`. */
 export function createAnnexSection(titleKey) {
-  const render = (context) => renderPageTitle(context.t(titleKey), context);
+  const render = (context) => renderPageTitle(context.t(titleKey), context, "annex");
   return { ...createBlockSection(render), startsPage: true };
 }

@@ -16,11 +16,14 @@ function renderMainPage(content, context) {
   const extraFacts = { representative: handover.representativeName };
   const reservation = t(hasDefects ? "certificate.reservation" : "certificate.hiddenReservation");
 
-  return html`${renderPropertyFacts(property, context, extraFacts)}
-  ${renderBanner(describeVerdict(content, language))}
-  ${renderTextSection(t("documents:rejection.reasons"), outcome.rejectionReasons)}
-  ${hasDefects && renderSeverityTiles(defects, t("certificate.total"), context)}
-  ${renderHandoverSections(content, context)} ${renderSignatureBlock(content, reservation, context)}`;
+  return html`<div class="signed-pages">
+    ${renderPropertyFacts(property, context, extraFacts)}
+    ${renderBanner(describeVerdict(content, language))}
+    ${renderTextSection(t("documents:rejection.reasons"), outcome.rejectionReasons)}
+    ${hasDefects && renderSeverityTiles(defects, t("certificate.total"), context)}
+    ${renderHandoverSections(content, context)}
+    ${renderSignatureBlock(content, reservation, context)}
+  </div>`;
 }
 
 export function buildCertificateSections(content) {

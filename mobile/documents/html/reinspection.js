@@ -42,11 +42,13 @@ function renderMainPage(content, context) {
   const { t, language } = context;
   const { rooms } = content.findings;
   const extraFacts = { visitDate: formatDate(content.handover.visitDate, language) };
-  return html`${renderPropertyFacts(content.property, context, extraFacts)}
-  ${renderBanner(describeVisit(content, language))}
-  ${renderOutcomeTiles(listContentDefects(content), context)}
-  ${rooms.length > 0 && renderOverview(rooms, context)}
-  ${renderSignatureBlock(content, t("visit.reservation"), context)}`;
+  return html`<div class="signed-pages">
+    ${renderPropertyFacts(content.property, context, extraFacts)}
+    ${renderBanner(describeVisit(content, language))}
+    ${renderOutcomeTiles(listContentDefects(content), context)}
+    ${rooms.length > 0 && renderOverview(rooms, context)}
+    ${renderSignatureBlock(content, t("visit.reservation"), context)}
+  </div>`;
 }
 
 export function buildReinspectionSections(content) {

@@ -33,6 +33,9 @@ header { padding-bottom: 14px; border-bottom: 3px solid ${colors.primary}; }
 .issue { flex: none; }
 .company { text-align: right; }
 .page-title { break-before: page; display: flex; gap: 24px; justify-content: space-between; align-items: baseline; margin: 0 0 14px; font-size: 18px; }
+/* The signed pages fill at least one sheet. If they run over, the annex follows on the last. */
+.signed-pages { min-height: 780px; }
+.annex { margin-top: 36px; break-before: auto; }
 .page-title .muted { flex: none; }
 
 .facts { display: grid; grid-template-columns: repeat(3, 1fr); gap: 10px 20px; margin: 16px 0; }

@@ -52,7 +52,7 @@ test("the re-inspection report is offered once there is a visit", async () => {
     startVisit(database, { projectId, visitDate: "2027-03-10" }),
   );
 
-  await selectOption(app, "Re-inspection report");
+  await selectOption(app, "Re-inspection");
 
   expect(await exportText(app)).toContain("Re-inspection date 10 March 2027");
 });

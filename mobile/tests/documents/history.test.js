@@ -57,7 +57,7 @@ test("a past export is listed with its number and verdict", async () => {
   await renderHistory();
 
   expect(
-    await findButton(/^Acceptance certificate, No\. \w{4}-01 .*Accepted with defects/),
+    await findButton(/^Acceptance certificate, No\. \w{4}-01, .*Accepted with defects/),
   ).toBeOnTheScreen();
 });
 

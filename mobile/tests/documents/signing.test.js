@@ -35,7 +35,7 @@ async function renderSignaturePad() {
 async function renderRefusalForm() {
   const app = await renderCertificate();
   await pressButton(app, "Developer / contractor, Sign");
-  await pressButton(app, "Refused to sign");
+  await pressButton(app, "Refuse to sign");
   return app;
 }
 
