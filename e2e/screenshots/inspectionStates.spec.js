@@ -53,6 +53,8 @@ test("received project", async ({ launchPhone }) => {
   await saveState(phone, "Uneven plaster", "read-only-room");
   await phone.openDefect();
   await saveState(phone, "Over the limit", "read-only-detail");
+  await phone.tapButton("Photo 1 of 2");
+  await saveState(phone, /^Photo 1 of 2/, "read-only-viewer");
   await phone.openDefectList();
   await saveState(phone, "Crack in plaster", "read-only-all-defects");
   await phone.openRoom({ roomId: phone.seeded.emptyRoomId });

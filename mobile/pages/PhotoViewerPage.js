@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import PhotoPager from "../components/Photo/PhotoPager";
 import Banner from "../components/ui/Banner";
 import Button from "../components/ui/Button";
+import Chip from "../components/ui/Chip";
 import IconButton from "../components/ui/IconButton";
 import QueryState from "../components/ui/QueryState";
 import Screen from "../components/ui/Screen";
@@ -42,7 +43,14 @@ export default function PhotoViewerPage({ navigation, route }) {
     else setSelectedIndex(index);
   }
 
-  const deleteButton = !project.readOnly && (
+  const headerAction = project.readOnly ? (
+    <Chip
+      tone="warning"
+      icon="lock-closed-outline"
+      label={t("common:readOnly.label")}
+      style={styles.readOnlyChip}
+    />
+  ) : (
     <IconButton
       icon="trash-outline"
       label={t("viewer.delete")}
@@ -59,7 +67,7 @@ export default function PhotoViewerPage({ navigation, route }) {
       scroll={false}
       title={getDefectText(defect, i18n.language) || t("inspection:custom.title")}
       subtitle={`${position} · ${formatDateTime(photo.takenAt, i18n.language)}`}
-      actions={deleteButton}
+      actions={headerAction}
     >
       {photo.uploadState === "failed" && (
         <Banner
@@ -93,5 +101,6 @@ export default function PhotoViewerPage({ navigation, route }) {
 const styles = StyleSheet.create({
   // Laid over the photo, so that the pager keeps its size during a swipe.
   banner: { position: "absolute", zIndex: 1, left: spacing.gutter, right: spacing.gutter },
+  readOnlyChip: { marginRight: spacing.md },
   markUpButton: { flexGrow: 1 },
 });

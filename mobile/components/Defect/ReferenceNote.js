@@ -2,8 +2,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getLimitKind } from "../../domain/defectReference";
-import { formatMeasurement } from "../../domain/defects";
+import { describeMeasurement } from "../../documents/measurementText";
 import { colors, iconSizes, radii, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -12,13 +11,7 @@ import IconButton from "../ui/IconButton";
 export default function ReferenceNote({ defect, onEdit }) {
   const { t, i18n } = useTranslation("inspection");
   const { language } = i18n;
-  const limitKind = getLimitKind(defect);
-  const limitText =
-    limitKind &&
-    t(`limit.${limitKind}`, {
-      min: formatMeasurement(defect.limitMin, defect.measuredUnit, language),
-      max: formatMeasurement(defect.limitMax, defect.measuredUnit, language),
-    });
+  const limitText = describeMeasurement(defect, language).limit;
   const basis = defect.limitBasis?.[language];
   const details = compact([
     defect.normRef && t("reference.source", { normRef: defect.normRef }),
@@ -29,12 +22,7 @@ export default function ReferenceNote({ defect, onEdit }) {
   return (
     <View style={styles.note}>
       <View style={styles.texts}>
-        {Boolean(limitText) && (
-          <AppText variant="secondary">
-            <AppText variant="secondaryStrong">{limitText}</AppText>
-            {basis ? ` (${basis})` : ""}
-          </AppText>
-        )}
+        {limitText !== "" && <AppText variant="secondaryMedium">{limitText}</AppText>}
         {details.map((detail) => (
           <AppText key={detail} variant="caption" muted>
             {detail}

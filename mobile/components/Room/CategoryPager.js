@@ -91,7 +91,13 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.card,
   },
-  tabBar: { ...contentColumn, elevation: 0, backgroundColor: colors.card, boxShadow: "none" },
+  tabBar: {
+    ...contentColumn,
+    elevation: 0,
+    shadowOpacity: 0,
+    backgroundColor: colors.card,
+    boxShadow: "none",
+  },
   tab: { width: "auto", minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   indicator: { height: INDICATOR_HEIGHT, backgroundColor: colors.primary },
 });
