@@ -1,4 +1,5 @@
 import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -12,9 +13,11 @@ import AppToastProvider from "./components/ui/AppToastProvider";
 import { DeviceServicesContext } from "./context/DeviceServicesContext";
 import { i18n } from "./locales";
 import AppNavigation from "./navigation/AppNavigation";
+import { createLinking } from "./navigation/linking";
 import { colors } from "./styles/tokens";
 
 export default function App({ deviceServices }) {
+  const [linking] = useState(() => createLinking(deviceServices.links));
   return (
     <DeviceServicesContext value={deviceServices}>
       <I18nextProvider i18n={i18n}>
@@ -28,7 +31,7 @@ export default function App({ deviceServices }) {
                     FallbackComponent={CrashFallback}
                     onError={(error) => deviceServices.crashReporter.recordError(error)}
                   >
-                    <AppNavigation />
+                    <AppNavigation linking={linking} />
                   </ErrorBoundary>
                 </RuntimeProvider>
               </AppToastProvider>

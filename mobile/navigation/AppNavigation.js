@@ -1,12 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useMemo } from "react";
 
 import SheetProvider from "../components/ui/SheetProvider";
 import { useAppLanguage } from "../hooks/useAppLanguage";
-import { useDeviceServices } from "../hooks/useDeviceServices";
 import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { colors } from "../styles/tokens";
-import { createLinking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
 
@@ -22,9 +19,7 @@ const NAVIGATION_THEME = {
   },
 };
 
-export default function AppNavigation() {
-  const { links } = useDeviceServices();
-  const linking = useMemo(() => createLinking(links), [links]);
+export default function AppNavigation({ linking }) {
   useAppLanguage();
   useLiveUpdates();
 

@@ -125,7 +125,7 @@ export const shadows = {
   card: { boxShadow: "0 1px 2px rgba(23, 36, 51, 0.07)" },
   raised: { boxShadow: "0 1px 3px rgba(23, 36, 51, 0.16)" },
   floating: { boxShadow: "0 6px 16px rgba(37, 99, 235, 0.32)" },
-  toast: { boxShadow: "0 6px 20px rgba(23, 36, 51, 0.28)" },
+  toast: { boxShadow: "0 4px 12px rgba(23, 36, 51, 0.24)" },
 };
 
 export const durationsMs = { fade: 150, toast: 3000, errorToast: 6000 };
