@@ -84,7 +84,11 @@ export default function Screen({
           <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.body}
+        >
           <View
             style={[
               styles.body,

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
   },
   selectedSegment: { ...shadows.raised, backgroundColor: colors.card },
