@@ -1,25 +1,21 @@
+import { once } from "es-toolkit";
+
 import { createWallPhoto } from "./wallPhoto";
+
+const getDefaultImage = once(createWallPhoto);
 
 /** A camera that films a still image. The app's real camera views and QR decoder read from it. */
 export function createCameraControls(page, permission) {
-  let imageBytes = null;
-
-  async function getImageBase64() {
-    imageBytes ??= await createWallPhoto();
-    return imageBytes.toString("base64");
+  function showImage(bytes) {
+    return page.evaluate((base64) => window.loadCameraImage(base64), bytes.toString("base64"));
   }
-  const bindingReady = page.exposeFunction("getCameraImageBase64", getImageBase64);
 
-  return {
-    async install() {
-      await bindingReady;
-      await page.evaluate(installFakeCamera, permission);
-    },
-    async showImage(bytes) {
-      imageBytes = bytes;
-      await page.evaluate(() => window.loadCameraImage());
-    },
-  };
+  async function install() {
+    await page.evaluate(installFakeCamera, permission);
+    await showImage(await getDefaultImage());
+  }
+
+  return { install, showImage };
 }
 
 // Runs in the page.
@@ -30,8 +26,8 @@ function installFakeCamera(permission) {
   let permissionState = permission === "undetermined" ? "prompt" : permission;
   let image = null;
 
-  window.loadCameraImage = async () => {
-    const bytes = Uint8Array.fromBase64(await window.getCameraImageBase64());
+  window.loadCameraImage = async (base64) => {
+    const bytes = Uint8Array.fromBase64(base64);
     image = await createImageBitmap(new Blob([bytes]));
   };
 
@@ -49,7 +45,6 @@ function installFakeCamera(permission) {
     if (permissionState === "denied")
       throw new DOMException("Permission denied", "NotAllowedError");
     permissionState = "granted";
-    await window.loadCameraImage();
 
     const canvas = document.createElement("canvas");
     Object.assign(canvas, { width: FRAME_WIDTH, height: FRAME_HEIGHT });
