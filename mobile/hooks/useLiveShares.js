@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import * as sharesApi from "../api/shares";
@@ -15,12 +16,13 @@ export function useLiveShares(projectId) {
   const sendRequest = useApiRequest();
   const { user, isSignedIn } = useAccount();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const queryKey = [LIVE_SHARES_QUERY_KEY, user?.id, projectId];
 
   const query = useQuery({
     queryKey,
     queryFn: () => sendRequest((client) => sharesApi.fetchShares(client, projectId)),
-    enabled: isSignedIn && isOnline,
+    enabled: isSignedIn && isOnline && isFocused,
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
   });

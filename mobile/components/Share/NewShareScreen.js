@@ -14,7 +14,7 @@ import ShareContentsCard from "./ShareContentsCard";
 import ShareSteps from "./ShareSteps";
 
 /** Chooses the documents and creates a share. `onCancel` is given if a live share lies behind. */
-export default function NewShareScreen({ project, onCreated, onCancel }) {
+export default function NewShareScreen({ project, isOnline, onCreated, onCancel }) {
   const { t } = useTranslation("share");
   const { startSharing, isSharing, errorCode, ...progress } = useCreateShare(project.id, onCreated);
   const optionsQuery = useDocumentOptions(project.id, { enabled: !isSharing });
@@ -50,27 +50,36 @@ export default function NewShareScreen({ project, onCreated, onCancel }) {
     );
   }
 
+  function renderNotice() {
+    if (!isOnline) {
+      return <Banner tone="neutral" icon="cloud-offline-outline" message={t("offline.title")} />;
+    }
+    if (errorCode) {
+      const message = t(errorCode, { ns: "errors" });
+      return (
+        <Banner
+          role="alert"
+          tone="danger"
+          title={t(`failedSteps.${progress.step}`)}
+          message={message}
+        />
+      );
+    }
+    return needsSync && <Banner icon="cloud-upload-outline" message={t("create.needsSync")} />;
+  }
+
   const footer = (
     <Button
       icon={needsSync ? "sync-outline" : "qr-code-outline"}
       label={t(needsSync ? "create.syncAction" : "create.action")}
+      disabled={!isOnline}
       onPress={() => startSharing(selectedOptions)}
     />
   );
 
   return (
     <Screen {...headerProps} footer={footer}>
-      {errorCode && (
-        <Banner
-          role="alert"
-          tone="danger"
-          title={t(`failedSteps.${progress.step}`)}
-          message={t(errorCode, { ns: "errors" })}
-        />
-      )}
-      {!errorCode && project.needsSync && (
-        <Banner icon="cloud-upload-outline" message={t("create.needsSync")} />
-      )}
+      {renderNotice()}
       <ConflictBanner projectId={project.id} />
       {contentsCard}
       <DocumentChecklist

@@ -29,10 +29,11 @@ export default function ProjectSharing({ project }) {
     setIsAddingShare(false);
   }
 
-  if (shares && isOnline && (isAddingShare || !hasLiveShare)) {
+  if (shares && (isAddingShare || !hasLiveShare)) {
     return (
       <NewShareScreen
         project={project}
+        isOnline={isOnline}
         onCreated={handleCreated}
         onCancel={hasLiveShare ? () => setIsAddingShare(false) : undefined}
       />

@@ -1,4 +1,8 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import {
+  getFocusedRouteNameFromRoute,
+  useIsFocused,
+  useNavigation,
+} from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -40,11 +44,12 @@ function describeFailure(error, project, t) {
   };
 }
 
-/** From the tabs, Back then leads to Projects and not to the scanner, which would scan again. */
+/** After a scan, Back leads to Projects and not to the scanner, which would scan again. */
 function openProject(navigation, projectId) {
   const projectRoute = { name: "Project", params: { projectId } };
-  const isAboveTabs = navigation.getState().index === 1;
-  if (isAboveTabs) navigation.reset({ index: 1, routes: [{ name: "Tabs" }, projectRoute] });
+  const previousRoute = navigation.getState().routes.at(-2);
+  const isAboveScanner = getFocusedRouteNameFromRoute(previousRoute) === "ScanQr";
+  if (isAboveScanner) navigation.reset({ index: 1, routes: [{ name: "Tabs" }, projectRoute] });
   else navigation.replace(projectRoute.name, projectRoute.params);
 }
 

@@ -78,6 +78,15 @@ describe("the scanner", () => {
     expect(await findReadOnlyBanner()).toBeOnTheScreen();
   });
 
+  test("is not what Back returns to from the received project", async () => {
+    const app = await scanShare();
+    await findReadOnlyBanner();
+
+    await pressButton(app, "Back");
+
+    expect(await findButton(/^Flat 12.*Read-only/)).toBeOnTheScreen();
+  });
+
   test("asks the configured server whatever host the code names", async () => {
     const app = await renderScanner(server);
 

@@ -11,7 +11,7 @@ import { addDefect, seedInspectedFlat } from "../support/seedInspectedFlat";
 import { createSender, setUpFakeApiServer } from "./createSender";
 import { findDisplayedShareId, openSharePage, renderSharePage } from "./shareScreens";
 
-const CHANGED_NOTICE = /^The project has changed since this code/;
+const CHANGED_NOTICE = /^The project has changed/;
 
 const server = setUpFakeApiServer();
 let sender;
@@ -50,6 +50,16 @@ describe("before there is a code", () => {
     await act(() => sender.device.setOnline(true));
 
     expect(await findButton("Sync and share")).toBeOnTheScreen();
+  });
+
+  test("the choice of documents survives a drop of the signal", async () => {
+    await uncheckDocument(await renderSharePage(sender), "Defect report");
+
+    await act(() => sender.device.setOnline(false));
+    await screen.findByText("Connect to share");
+    await act(() => sender.device.setOnline(true));
+
+    expect(screen.getByRole("checkbox", { name: "Defect report" })).not.toBeChecked();
   });
 
   test("a server error can be retried", async () => {
