@@ -1,0 +1,56 @@
+import { expect } from "./fixtures";
+
+export const getButton = ({ page }, name) => page.getByRole("button", { name, exact: true });
+
+/** Covered screens stay in the page, so only a visible match counts. */
+export const getVisibleText = ({ page }, text) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+/** Starts a phone that is signed in to `account`, by default a new one. */
+export async function launchSender({ launchPhone, server }, { account, ...options } = {}) {
+  const seedArgument = account ?? (await server.createAccount());
+  const apiUrl = server.baseUrl;
+  const phone = await launchPhone({ ...options, apiUrl, seed: seedSession, seedArgument });
+  return { ...phone, account: seedArgument };
+}
+
+/** Exports `documents` (options of exportDocument), syncs and shares, without using the screens. */
+export function seedShare(sender, projectId, documents) {
+  const seedArgument = { ...sender.account, projectId, documents };
+  return sender.restart({ seed: exportAndShare, seedArgument });
+}
+
+export async function openShareLink(phone, share) {
+  await phone.restart({ path: `/shares/${share.id}` });
+}
+
+/** Waits for the import to open its project, and returns the id of that copy. */
+export async function waitForReceivedProject(phone) {
+  const getRoute = () => phone.runInApp(({ navigationRef }) => navigationRef.getCurrentRoute());
+  await expect.poll(async () => (await getRoute())?.name, { timeout: 60_000 }).toBe("Project");
+  return (await getRoute()).params.projectId;
+}
+
+// The functions below run in the page.
+
+async function seedSession({ database, deviceServices, importModule }, { user, token }) {
+  await importModule("api/tokenStore").saveToken(deviceServices.secureStore, user.id, token);
+  await database.write(async (transaction) => {
+    await importModule("database/ownership").activateAccount(transaction, user.id);
+    const session = { user, isOnboarded: true };
+    await importModule("database/settings").saveSetting(transaction, "session", session);
+  });
+}
+
+async function exportAndShare(bridge, { user, token, projectId, documents }) {
+  const { deviceServices, importModule } = bridge;
+  const database = importModule("database/connection").scopeToOwner(bridge.database, user.id);
+  const client = importModule("api/client").createApiClient(deviceServices, { token });
+  const { exportDocument } = importModule("documents/exportDocument");
+  for (const options of documents) {
+    const defaults = { projectId, language: "en", signerName: "" };
+    await exportDocument(database, deviceServices, { ...defaults, ...options });
+  }
+  await importModule("sync/runSync").runSync({ database, deviceServices, client });
+  return importModule("api/shares").createShare(client, { projectId });
+}
