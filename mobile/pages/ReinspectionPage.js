@@ -94,7 +94,7 @@ export default function ReinspectionPage({ navigation, route }) {
       fullWidth
       whiteHeader
       scroll={false}
-      title={t("visitTitle", { number: visit.number })}
+      title={t("title")}
       subtitle={`${formatDate(visit.visitDate, i18n.language)} · ${project.title}`}
       actions={actions}
       footer={footer}

@@ -10,10 +10,10 @@ import Touchable from "../ui/Touchable";
 import { OUTCOME_ICONS } from "./outcomeIcons";
 
 /** Fixed or not fixed, in one tap. Pressing the chosen result again clears it. */
-export default function ResultPicker({ defectLabel, value, onChange }) {
+export default function ResultPicker({ defectLabel, value, onChange, style }) {
   const { t } = useTranslation("reinspection");
   return (
-    <View role="radiogroup" aria-label={defectLabel} style={styles.group}>
+    <View role="radiogroup" aria-label={defectLabel} style={[styles.group, style]}>
       {VISIT_RESULTS.map((result) => {
         const isSelected = result === value;
         const { fill } = tones[OUTCOME_TONES[result]];
@@ -42,7 +42,7 @@ export default function ResultPicker({ defectLabel, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { maxWidth: "100%", flexGrow: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   option: {
     minHeight: sizes.touchTarget,
     flexGrow: 1,

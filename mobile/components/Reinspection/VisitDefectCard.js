@@ -30,8 +30,9 @@ function VisitDefectCard({ entry, isEditable, onResultChange, onEditNote, onAddP
             defectLabel={label}
             value={outcome}
             onChange={(result) => onResultChange(entry, result)}
+            style={styles.resultPicker}
           />
-          <View style={styles.row}>
+          <View style={[styles.row, styles.iconButtons]}>
             <IconButton
               icon={note === "" ? "chatbox-outline" : "chatbox-ellipses"}
               size={iconSizes.md}
@@ -61,7 +62,10 @@ export default memo(VisitDefectCard);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md, padding: spacing.md },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   row: { flexDirection: "row", gap: spacing.sm },
-  iconButton: { borderRadius: radii.button, backgroundColor: colors.primarySurface },
+  // The picker takes nearly all spare width. The icon buttons fill their line when they wrap.
+  resultPicker: { maxWidth: "100%", flexGrow: 100 },
+  iconButtons: { flexGrow: 1 },
+  iconButton: { flexGrow: 1, borderRadius: radii.button, backgroundColor: colors.primarySurface },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatMeasurement, getDefectText } from "../../domain/defects";
+import { formatDefectSummary, getDefectText } from "../../domain/defects";
 import { colors, spacing } from "../../styles/tokens";
 import DefectStatusChip from "../Defect/DefectStatusChip";
 import PhotoThumbnail from "../Photo/PhotoThumbnail";
@@ -16,11 +16,9 @@ const PHOTO_SIZE = 84;
 export default function VisitDefectSummary({ defect, photo, isDisputed }) {
   const { t, i18n } = useTranslation("reinspection");
   const navigation = useNavigation();
-  const { id: defectId, label, measuredValue, measuredUnit, locationNote } = defect;
+  const { id: defectId, label } = defect;
   const text = getDefectText(defect, i18n.language);
-  const measurement =
-    measuredValue !== null && formatMeasurement(measuredValue, measuredUnit, i18n.language);
-  const details = [measurement, locationNote].filter(Boolean).join(" · ");
+  const details = formatDefectSummary(defect, i18n.language);
 
   return (
     <View style={styles.summary}>

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getVisitProgress } from "../../domain/visitSummary";
 import { colors, sizes, spacing } from "../../styles/tokens";
@@ -16,6 +16,7 @@ export default function VisitRoomTabs({ rooms, selectedRoomId, onSelect }) {
   const { t } = useTranslation("reinspection");
   const scrollViewRef = useRef(null);
   const [offsetsByRoomId, setOffsetsByRoomId] = useState({});
+  const minWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const selectedOffset = offsetsByRoomId[selectedRoomId] ?? 0;
 
   useEffect(() => {
@@ -27,8 +28,13 @@ export default function VisitRoomTabs({ rooms, selectedRoomId, onSelect }) {
   }
 
   return (
-    <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
-      <View role="tablist" style={styles.tabs}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" style={[styles.tabs, { minWidth }]}>
         {rooms.map(({ id, name, counts }) => {
           const isSelected = id === selectedRoomId;
           const progress = getVisitProgress(counts);
@@ -60,6 +66,7 @@ export default function VisitRoomTabs({ rooms, selectedRoomId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, justifyContent: "center" },
   tabs: { flexDirection: "row" },
   tab: {
     minHeight: sizes.touchTarget,

@@ -27,8 +27,8 @@ export default function VisitRooms({ project, visit, counts, rooms, roomId, onSe
       <View style={styles.header}>
         <View style={contentColumn}>
           <VisitCounters counts={counts} />
-          <VisitRoomTabs rooms={rooms} selectedRoomId={roomId} onSelect={onSelectRoom} />
         </View>
+        <VisitRoomTabs rooms={rooms} selectedRoomId={roomId} onSelect={onSelectRoom} />
       </View>
       <View style={styles.list}>
         <VisitRoomList
