@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { formatPartLabel, joinDetails } from "../../documents/formatting";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -12,7 +12,6 @@ import { useDocumentFiles } from "../../hooks/useDocumentFiles";
 import { spacing } from "../../styles/tokens";
 import ActionSheet from "../ui/ActionSheet";
 import EmptyState from "../ui/EmptyState";
-import ReadOnlyBanner from "../ui/ReadOnlyBanner";
 import HistoryCard from "./HistoryCard";
 
 export default function HistoryList({ documentExports, readOnly }) {
@@ -65,15 +64,10 @@ export default function HistoryList({ documentExports, readOnly }) {
 
   return (
     <>
-      {readOnly && (
-        <View style={styles.inset}>
-          <ReadOnlyBanner />
-        </View>
-      )}
       <FlashList
         data={documentExports}
         keyExtractor={(documentExport) => documentExport.id}
-        contentContainerStyle={styles.inset}
+        contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <HistoryCard
             documentExport={item}
@@ -99,5 +93,5 @@ export default function HistoryList({ documentExports, readOnly }) {
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

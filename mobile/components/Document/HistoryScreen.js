@@ -1,5 +1,9 @@
+import { StyleSheet, View } from "react-native";
+
 import { useDocumentHistory } from "../../hooks/useDocumentFiles";
+import { spacing } from "../../styles/tokens";
 import QueryState from "../ui/QueryState";
+import ReadOnlyBanner from "../ui/ReadOnlyBanner";
 import Screen from "../ui/Screen";
 import HistoryList from "./HistoryList";
 
@@ -10,9 +14,20 @@ export default function HistoryScreen({ projectId, title }) {
     <Screen title={title} subtitle={query.data?.project.title} scroll={false}>
       <QueryState query={query}>
         {({ project, documentExports }) => (
-          <HistoryList documentExports={documentExports} readOnly={project.readOnly} />
+          <>
+            {project.readOnly && (
+              <View style={styles.banner}>
+                <ReadOnlyBanner />
+              </View>
+            )}
+            <HistoryList documentExports={documentExports} readOnly={project.readOnly} />
+          </>
         )}
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

@@ -33,14 +33,14 @@ export default function HandoverSummary({ handover }) {
   const { t, i18n } = useTranslation("handover");
   const { project, meterReadings, handoverItems } = handover;
   const fields = listFilledFields(project, i18n.language);
-
-  if (fields.length + meterReadings.length + handoverItems.length === 0) {
-    return <EmptyState icon="key-outline" title={t("emptyTitle")} message={t("emptyMessage")} />;
-  }
+  const isEmpty = fields.length + meterReadings.length + handoverItems.length === 0;
 
   return (
     <>
       <ReadOnlyBanner />
+      {isEmpty && (
+        <EmptyState icon="key-outline" title={t("emptyTitle")} message={t("emptyMessage")} />
+      )}
       <HandoverEntries {...handover} />
       <ListCard>
         {fields.map(([name, text]) => (
