@@ -36,7 +36,7 @@ const LABELS = {
     shutter: "Сделать фото",
     firstPhoto: /^Фото 1 из/,
     addPhoto: /^Добавить фото/,
-    photoAdded: /^Фото добавлено/,
+    photoAdded: /^Добавлено/,
     done: "Готово",
     editReference: "Изменить допуск и норматив",
     search: "Поиск по каталогу",

@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   filledButton: { backgroundColor: colors.primaryTint },
   badge: {
     position: "absolute",
-    top: -spacing.sm,
+    // Anchored by its lower edge, so that large text does not cover the icon.
+    bottom: sizes.touchTarget - spacing.lg,
     right: -spacing.xs,
     borderWidth: borderWidths.thick,
     borderColor: colors.selectedRow,

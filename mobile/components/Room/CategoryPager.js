@@ -4,7 +4,7 @@ import { TabBar, TabView } from "react-native-tab-view";
 
 import { getCategoryName } from "../../catalog/categories";
 import { getTabId } from "../../domain/checklist";
-import { borderWidths, colors, contentColumn, sizes, spacing } from "../../styles/tokens";
+import { borderWidths, colors, sizes, spacing } from "../../styles/tokens";
 import CategoryChecklist from "./CategoryChecklist";
 import CategoryTabLabel from "./CategoryTabLabel";
 
@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tabBar: {
-    ...contentColumn,
     elevation: 0,
     shadowOpacity: 0,
     backgroundColor: colors.card,

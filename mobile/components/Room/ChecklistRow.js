@@ -64,10 +64,7 @@ function ChecklistRow({ row, readOnly = false, actions, onLongPress }) {
       </View>
       {isRepeated &&
         defects.map((defect, index) => (
-          <View
-            key={defect.id}
-            style={[styles.line, styles.occurrence, readOnly && styles.readOnlyLine]}
-          >
+          <View key={defect.id} style={[styles.line, styles.occurrence]}>
             <CountBadge count={index + 1} style={styles.occurrenceNumber} />
             <OccurrenceContent
               defect={defect}
@@ -97,9 +94,13 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.lg },
   occurrence: {
-    marginLeft: CHECKBOX_COLUMN_WIDTH,
+    marginLeft: spacing.lg,
     borderTopWidth: borderWidths.thin,
     borderTopColor: colors.divider,
   },
-  occurrenceNumber: { marginRight: spacing.sm },
+  occurrenceNumber: {
+    minWidth: sizes.checkbox,
+    minHeight: sizes.checkbox,
+    marginRight: spacing.md,
+  },
 });
