@@ -81,9 +81,6 @@ export default function LiveShareScreen({ project, shares, isOnline, onCreate, o
       actions={isOnline && <IconButton icon="add" label={t("live.newCode")} onPress={onCreate} />}
       footer={footer}
     >
-      {!isOnline && (
-        <Banner tone="neutral" icon="cloud-offline-outline" message={t("live.offline")} />
-      )}
       {hasChangedSinceShare(project, share) && (
         <Banner
           tone="warning"
@@ -93,7 +90,6 @@ export default function LiveShareScreen({ project, shares, isOnline, onCreate, o
         />
       )}
       <ShareCodeCard share={share} />
-      <ShareContentsCard counts={share} documentCount={countSharedDocuments(project, share)} />
       {share.openedAt && (
         <Banner
           aria-live="polite"
@@ -101,6 +97,10 @@ export default function LiveShareScreen({ project, shares, isOnline, onCreate, o
           message={formatShareTime("opened", share.openedAt, translation)}
         />
       )}
+      {!isOnline && (
+        <Banner tone="neutral" icon="cloud-offline-outline" message={t("live.offline")} />
+      )}
+      <ShareContentsCard counts={share} documentCount={countSharedDocuments(project, share)} />
       {otherShares.length > 0 && (
         <Section title={t("live.otherCodes")}>
           <ListCard>

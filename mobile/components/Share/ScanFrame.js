@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { colors, radii } from "../../styles/tokens";
 
-const FRAME_SIDE_TO_VIEW_SIDE = 0.68;
+const FRAME_SIDE_TO_VIEW_SIDE = 0.62;
 const CORNER_RADIUS = radii.sheet;
 const CORNER_ARM_LENGTH = 20;
 const CORNER_STROKE_WIDTH = 4;

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatShareCode } from "../../domain/shareCodes";
 import { useShareImport } from "../../hooks/useShareImport";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
 import EmptyState from "../ui/EmptyState";
@@ -22,8 +23,16 @@ function getGoneMessageKey(project) {
   return project.missingFileCount > 0 ? "import.gone.partialCopy" : "import.gone.completeCopy";
 }
 
-/** Returns the EmptyState props that explain `error`. */
-function describeFailure(error, project, t) {
+/** Returns `{ icon, tone, title, message }`. A null `error` means that the import is running. */
+function describeStatus(error, project, t) {
+  if (error === null) {
+    return {
+      icon: "cloud-download-outline",
+      tone: "primary",
+      title: t("import.running.title"),
+      message: t("import.running.message"),
+    };
+  }
   if (isGone(error)) {
     const message = t(getGoneMessageKey(project));
     return { icon: "time-outline", tone: "warning", title: t("errors.gone"), message };
@@ -31,7 +40,7 @@ function describeFailure(error, project, t) {
   if (error.kind === "offline") {
     return {
       icon: "cloud-offline-outline",
-      tone: "neutral",
+      tone: project ? "danger" : "neutral",
       title: t(project ? "import.interrupted.title" : "import.offline.title"),
       message: t(project ? "import.interrupted.message" : "import.offline.message"),
     };
@@ -65,6 +74,7 @@ export default function ShareImportScreen({ shareId }) {
     if (isFocused && importedProjectId) openProject(navigation, importedProjectId);
   }, [isFocused, importedProjectId, navigation]);
 
+  const status = describeStatus(error, project, t);
   const canRetry = error !== null && !isGone(error);
   const footer = (project || error) && (
     <ButtonRow>
@@ -84,16 +94,10 @@ export default function ShareImportScreen({ shareId }) {
 
   return (
     <Screen title={t("import.title")} subtitle={formatShareCode(shareId)} footer={footer}>
-      {error && <EmptyState {...describeFailure(error, project, t)} />}
-      {!error && !project && <LoadingState message={t("import.checking")} />}
-      {!error && project && (
-        <EmptyState
-          icon="cloud-download-outline"
-          title={t("import.running.title")}
-          message={t("import.running.message")}
-        />
-      )}
       {project && <ReceivedProjectCard project={project} />}
+      {project && <Banner aria-live="polite" {...status} />}
+      {!project && error && <EmptyState {...status} />}
+      {!project && !error && <LoadingState message={t("import.checking")} />}
     </Screen>
   );
 }
