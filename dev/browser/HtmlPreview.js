@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 // A phone's WebView lays a document out at the width of A4 and scales it to fit.
 const LAYOUT_WIDTH = 794;
 
-export default function HtmlPreview({ ref, html, style, accessibilityLabel, onLoad }) {
+export default function HtmlPreview({ ref, html, style, accessibilityLabel }) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const scale = size.width / LAYOUT_WIDTH;
 
@@ -19,7 +19,6 @@ export default function HtmlPreview({ ref, html, style, accessibilityLabel, onLo
           width={LAYOUT_WIDTH}
           height={size.height / scale}
           style={{ position: "absolute", border: 0, scale, transformOrigin: "top left" }}
-          onLoad={onLoad}
         />
       )}
     </View>

@@ -33,6 +33,7 @@ export async function createFileStore() {
       await writeBlob(path, await fetchBlob(sourceUri));
       URL.revokeObjectURL(sourceUri);
     },
+    // Only browser tests call this.
     async listFiles(directory) {
       return [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
     },

@@ -3,7 +3,7 @@ import { WebView } from "react-native-webview";
 // iOS would turn serial and contract numbers into phone links.
 const DATA_DETECTOR_TYPES = ["none"];
 
-export default function HtmlPreview({ html, style, accessibilityLabel, onLoad }) {
+export default function HtmlPreview({ html, style, accessibilityLabel }) {
   return (
     <WebView
       source={{ html }}
@@ -12,7 +12,6 @@ export default function HtmlPreview({ html, style, accessibilityLabel, onLoad })
       javaScriptEnabled={false}
       dataDetectorTypes={DATA_DETECTOR_TYPES}
       textZoom={100}
-      onLoad={onLoad}
     />
   );
 }

@@ -37,16 +37,6 @@ export async function importFile(sourceUri, path) {
   await new File(sourceUri).move(destination, { overwrite: true });
 }
 
-export async function listFiles(directoryPath) {
-  const directory = new Directory(Paths.document, directoryPath);
-  if (!directory.exists) return [];
-  const paths = directory.list().map((entry) => {
-    const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory ? listFiles(path) : path;
-  });
-  return (await Promise.all(paths)).flat();
-}
-
 export async function deleteFile(path) {
   deleteIfExists(getFile(path));
 }

@@ -63,16 +63,8 @@ describe("importFile", () => {
   });
 });
 
-describe("listFiles", () => {
-  test("returns nested files by their relative paths", async () => {
-    await fileStore.importFile(await createCapture(), path);
-
-    expect(await fileStore.listFiles(directory)).toEqual([path]);
-  });
-
-  test("returns nothing for an absent directory", async () => {
-    expect(await fileStore.listFiles(directory)).toEqual([]);
-  });
+test("getUri returns a file URI in the document directory", () => {
+  expect(fileStore.getUri("images/photo.jpg")).toBe("file:///mock/document/images/photo.jpg");
 });
 
 test("deleteFile accepts an absent file", async () => {

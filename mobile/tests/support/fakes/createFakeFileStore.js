@@ -17,9 +17,6 @@ export function createFakeFileStore(device) {
       writeFile(device, getUri(path), readFile(device, sourceUri));
       files.delete(sourceUri);
     },
-    async listFiles(directory) {
-      return listStoredPaths(device).filter((path) => path.startsWith(`${directory}/`));
-    },
     async deleteFile(path) {
       files.delete(getUri(path));
     },

@@ -1,26 +1,23 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { TextInput, View } from "react-native";
 
-function useMountCallback(callback) {
-  const handleMount = useEffectEvent(callback);
-  useEffect(() => {
-    handleMount();
-  }, []);
-}
-
 function DatePicker(props) {
   return <View testID="date-picker" {...props} />;
 }
 
-function HtmlPreview({ onLoad, ...props }) {
-  useMountCallback(() => onLoad?.());
+function HtmlPreview(props) {
   return <View testID="html-preview" {...props} />;
 }
 
 /** Each native view becomes a View with a test id and the props that the app gave it. */
 export function createFakeViews(device, dialogHostRef) {
   function useCameraStart({ onReady, onError }) {
-    useMountCallback(() => (device.cameraError ? onError?.(device.cameraError) : onReady?.()));
+    const handleMount = useEffectEvent(() =>
+      device.cameraError ? onError?.(device.cameraError) : onReady?.(),
+    );
+    useEffect(() => {
+      handleMount();
+    }, []);
   }
 
   function PhotoView({ ref, ...props }) {
