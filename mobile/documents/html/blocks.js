@@ -83,7 +83,7 @@ export function renderTable(columns, items, className) {
   </table>`;
 }
 
-/** Starts a new page, except at the start of a part, which has only its header above. */
+/** Renders the title of an appendix. At the start of a part it stays under the header. */
 export function renderPageTitle(title, { numberText, isPartStart }, className) {
   if (isPartStart) return html`<h2>${title}</h2>`;
   return html`<h2 class="page-title ${className}">

@@ -34,7 +34,7 @@ header { padding-bottom: 14px; border-bottom: 3px solid ${colors.primary}; }
 .company { text-align: right; }
 .page-title { break-before: page; display: flex; gap: 24px; justify-content: space-between; align-items: baseline; margin: 0 0 14px; font-size: 18px; }
 /* The signed pages fill at least one sheet. If they run over, the annex follows on the last. */
-.signed-pages { min-height: 780px; }
+.signed-pages:not(:last-child) { min-height: 780px; }
 .annex { margin-top: 36px; break-before: auto; }
 .page-title .muted { flex: none; }
 
@@ -77,7 +77,7 @@ th { background: ${colors.page}; color: ${colors.textMuted}; font-size: 9.5px; }
 .thumbnail .frame { height: 42px; margin: -2px 0; font-size: 8px; }
 .photo-count { margin: 3px 0 -3px; font-size: 8.5px; text-align: center; }
 .missing { display: flex; align-items: center; justify-content: center; border: 1px dashed ${colors.iconInactive}; text-align: center; }
-.photo-row { display: flex; gap: 2%; margin-bottom: 14px; }
+.photo-row { display: flex; gap: 2%; margin-bottom: 10px; }
 .photo-row .frame { max-height: 252px; margin-bottom: 6px; }
 .landscape { flex: 16; max-width: 49%; }
 .portrait { flex: 9; max-width: 32%; }
