@@ -64,8 +64,8 @@ async function startFakeApiServer({ port = 0 } = {}) {
     ...faultControls,
     readMails: async () => [...state.mails],
 
-    async createAccount({ sessionCount = 1 } = {}) {
-      const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+    async createAccount({ sessionCount = 1, email = `${randomUUID()}@example.com` } = {}) {
+      const credentials = { email, password: randomUUID() };
       const account = addAccount(state, { ...credentials, displayName: "Inspector" });
       const tokens = Array.from({ length: sessionCount }, () => addSession(state, account).token);
       return { ...credentials, user: account.user, token: tokens[0], tokens };

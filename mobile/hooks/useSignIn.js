@@ -8,8 +8,10 @@ import {
   resetPassword,
 } from "../api/accounts";
 import { createApiClient } from "../api/client";
-import { startSession } from "../context/store/accountActions";
+import { removeAccount, startSession } from "../context/store/accountActions";
 import { saveSession } from "../context/store/sessionSlice";
+import { useAccount } from "./useAccount";
+import { useConfirm } from "./useConfirm";
 import { useDeviceServices } from "./useDeviceServices";
 
 const CONFIRM_REQUESTS = { registration: registerAccount, password_reset: resetPassword };
@@ -18,10 +20,27 @@ const CONFIRM_REQUESTS = { registration: registerAccount, password_reset: resetP
 export function useSignIn() {
   const dispatch = useDispatch();
   const deviceServices = useDeviceServices();
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation("account");
+  const { language } = i18n;
+  const { user: currentUser } = useAccount();
+  const confirm = useConfirm();
+
+  // The current account was deleted or lost in a restore, so its projects would be hidden for good.
+  async function offerProjectTransfer() {
+    const isConfirmed = await confirm({
+      title: t("transfer.title"),
+      message: t("transfer.message"),
+      confirmLabel: t("transfer.confirm"),
+      cancelLabel: t("transfer.cancel"),
+    });
+    if (isConfirmed) await dispatch(removeAccount({ keepProjects: true }));
+  }
 
   async function requestSession(sendRequest, values) {
-    await dispatch(startSession(await sendRequest(createApiClient(deviceServices), values)));
+    const { token, user } = await sendRequest(createApiClient(deviceServices), values);
+    const replacesAccount = user.email === currentUser?.email && user.id !== currentUser.id;
+    if (replacesAccount) await offerProjectTransfer();
+    await dispatch(startSession({ token, user }));
   }
 
   return {

@@ -17,6 +17,8 @@ import { useSignIn } from "../hooks/useSignIn";
 import { colors, contentColumn, radii, spacing } from "../styles/tokens";
 
 const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT = 0.35;
+// On a short screen the illustration shrinks, so that both buttons stay in view.
+const PANEL_HEIGHT = 450;
 
 export default function SignInPage({ navigation }) {
   const { t } = useTranslation("account");
@@ -26,6 +28,10 @@ export default function SignInPage({ navigation }) {
   const isFocused = useIsFocused();
   const { height: windowHeight } = useWindowDimensions();
   const [isFlowOpen, setIsFlowOpen] = useState(false);
+  const illustrationWidth = Math.min(
+    windowHeight * ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT,
+    Math.max(0, windowHeight - PANEL_HEIGHT),
+  );
 
   function leavePage() {
     if (navigation.canGoBack()) navigation.goBack();
@@ -41,7 +47,7 @@ export default function SignInPage({ navigation }) {
     <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.content}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.hero, { marginTop: insets.top }]}>
-        <FloorPlanIllustration hero width={windowHeight * ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT} />
+        <FloorPlanIllustration hero width={illustrationWidth} />
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
         <View style={styles.brand}>
@@ -50,11 +56,13 @@ export default function SignInPage({ navigation }) {
             {t("common:appName")}
           </AppText>
         </View>
-        <AppText variant="title">{t("welcome.headline")}</AppText>
         {user && !isSignedIn ? (
           <Banner tone="warning" title={t("expired.title")} message={t("expired.message")} />
         ) : (
-          <AppText muted>{t("welcome.description")}</AppText>
+          <>
+            <AppText variant="title">{t("welcome.headline")}</AppText>
+            <AppText muted>{t("welcome.description")}</AppText>
+          </>
         )}
         <View style={styles.actions}>
           <Button label={t("signIn.action")} onPress={() => setIsFlowOpen(true)} />

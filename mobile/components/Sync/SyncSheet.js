@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount";
 import { useSync } from "../../hooks/useSync";
 import { spacing } from "../../styles/tokens";
+import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
@@ -16,7 +17,7 @@ import SyncSteps from "./SyncSteps";
 export default function SyncSheet({ onRetry, onClose }) {
   const { t } = useTranslation("sync");
   const navigation = useNavigation();
-  const { isSignedIn } = useAccount();
+  const { user, isSignedIn } = useAccount();
   const { isRunning, progress, outcome, errorCode, stopSync } = useSync();
   const closeLabel = t("common:actions.close");
 
@@ -27,13 +28,8 @@ export default function SyncSheet({ onRetry, onClose }) {
 
   if (!isSignedIn) {
     return (
-      <Sheet
-        visible
-        hideCloseButton
-        title={t("titles.signInRequired")}
-        subtitle={t("signInExplanation")}
-        onClose={onClose}
-      >
+      <Sheet visible hideCloseButton title={t("titles.signInRequired")} onClose={onClose}>
+        <AppText muted>{t(user ? "account:expired.message" : "signInExplanation")}</AppText>
         <View style={styles.actions}>
           <Button label={t("account:signIn.action")} onPress={handleSignIn} />
           <Button variant="text" label={closeLabel} onPress={onClose} />

@@ -82,6 +82,21 @@ test("a request that fails erases nothing", async () => {
   expect(await hasPhotoFile(app.getPhone(), app.seeded.photo)).toBe(true);
 });
 
+test("the projects of an account that vanished can move to a new one with its email", async () => {
+  const app = await renderDeletionSheet({ keepProjects: true });
+  server.addFault({ count: 1, dropResponse: true });
+  await answerConfirmation(app, "Delete");
+  await screen.findByText(/^Can't reach the server/);
+  await answerConfirmation(app, "Delete");
+  const newAccount = await server.createAccount({ email: app.account.email });
+
+  await submitCredentials(app, newAccount);
+  await app.answerDialog("Move projects");
+  await syncFromProjects(app);
+
+  expect(await hasPhotoFile(await pullToNewPhone(server, newAccount), app.seeded.photo)).toBe(true);
+});
+
 test("offline the sheet asks for a connection", async () => {
   const app = await renderDeletionSheet({ keepProjects: true });
 
