@@ -63,8 +63,10 @@ def create_unconfigured_app() -> FastAPI:
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    # Without this, a large batch triggers full collections that traverse every imported module.
+    # A batch allocates thousands of short-lived objects. With the defaults, these trigger repeated
+    # collections, some of which traverse every imported module.
     gc.freeze()
+    gc.set_threshold(20_000)
     with closing(app.state.resources):
         yield
 

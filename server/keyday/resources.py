@@ -18,9 +18,7 @@ class Resources:
         self.engine = create_database_engine(settings.database_url)
         self.database = sessionmaker(self.engine, expire_on_commit=False)
         # For a single read, where BEGIN and COMMIT would triple the round trips.
-        self.autocommit_database = sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        )
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.media = MediaStore(settings.media_directory)
         self.notifier = Notifier(settings)
 

@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import JSON, BigInteger, CheckConstraint, ForeignKeyConstraint, Index, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -37,7 +38,8 @@ class Record(Base):
 
     # Devices choose ids, and the same ids can sync to a second account.
     id: Mapped[str] = mapped_column(Uuid(as_uuid=False), primary_key=True)
-    owner_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # Not a foreign key: every writer holds the user's row lock, so a check per row adds only cost.
+    owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     record_type: Mapped[str] = mapped_column(primary_key=True)
     parent_id: Mapped[str | None] = mapped_column(Uuid(as_uuid=False))
     parent_type: Mapped[str | None]

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from keyday.models import Record, Share, ShareFile, User
 from keyday.record_types import FILE_TYPES, RecordKey
-from keyday.repositories.records import HAS_FILE
+from keyday.repositories.records import HAS_FILE, OWNER_INDEX_PREDICATE
 from keyday.repositories.shares import build_live_condition
 
 
@@ -22,7 +22,7 @@ def list_file_records(session: Session, owner_id: UUID) -> Sequence[Record]:
         select(Record).where(
             Record.owner_id == owner_id,
             Record.record_type.in_(FILE_TYPES),
-            Record.revision > 0,  # The predicate of ix_records_owner_id_revision.
+            OWNER_INDEX_PREDICATE,
         )
     ).all()
 
@@ -42,7 +42,7 @@ def sum_file_sizes(session: Session, owner_id: UUID) -> int:
 def list_owners_with_purgeable_files(session: Session, deleted_before: datetime) -> Sequence[UUID]:
     return session.scalars(
         select(Record.owner_id)
-        .join(User)
+        .join(User, User.id == Record.owner_id)
         .where(User.active, _build_purgeable_condition(deleted_before))
         .distinct()
     ).all()

@@ -1,11 +1,11 @@
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ARRAY, Uuid, any_, cast, func, select, text
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, cast, delete, func, select, text
+from sqlalchemy.orm import Session
 
 from keyday.models import Record, User
 from keyday.record_types import FILE_TYPES, RECORD_TYPES, Fields, RecordKey
@@ -24,15 +24,15 @@ class StoredRecord:
     fields: Fields
     deletions: list[Deletion] = field(default_factory=list)
     has_file: bool = False
+    parent_key: RecordKey | None = field(init=False, default=None)
+
+    def __post_init__(self) -> None:
+        if parent := RECORD_TYPES[self.key.record_type].parent:
+            self.parent_key = RecordKey(parent.record_type, self.fields[parent.id_field])
 
     @property
     def is_live(self) -> bool:
         return not self.fields["deleted"]
-
-    @property
-    def parent_key(self) -> RecordKey | None:
-        parent = RECORD_TYPES[self.key.record_type].parent
-        return RecordKey(parent.record_type, self.fields[parent.id_field]) if parent else None
 
 
 class EncodedList(NamedTuple):
@@ -42,17 +42,30 @@ class EncodedList(NamedTuple):
 
 
 HAS_FILE = Record.file_size_bytes.is_not(None)
+# A query for all records of an owner must repeat this to use ix_records_owner_id_revision.
+OWNER_INDEX_PREDICATE = text("revision > 0")
 
-# All rows travel as one JSON parameter: one statement and one plan for a batch of any size.
+ID_ARRAY = cast(func.string_to_array(bindparam("ids"), ","), ARRAY(Uuid))
+SELECT_OWNED = select(Record.record_type, Record.fields, Record.deletions, HAS_FILE).where(
+    Record.owner_id == bindparam("owner_id")
+)
+SELECT_BY_ID = SELECT_OWNED.where(Record.id == any_(ID_ARRAY))
+SELECT_BY_PARENT_ID = SELECT_OWNED.where(Record.parent_id == any_(ID_ARRAY))
+
+# One statement and one plan for a batch of any size. The fields travel apart from the other
+# columns, as JSON Lines in the same order, so that PostgreSQL parses them once and not three times.
 UPSERT_RECORDS = text("""
     INSERT INTO records (id, owner_id, record_type, parent_id, parent_type, revision,
                          fields, fields_size_bytes, deleted_at, deletions)
     SELECT id, :owner_id, record_type, parent_id, parent_type, revision,
-           fields, octet_length(fields::text), CASE WHEN deleted THEN now() END, deletions
-    FROM json_to_recordset(CAST(:rows AS json)) AS pushed (
-        id uuid, record_type text, parent_id uuid, parent_type text, revision bigint,
-        fields json, deleted boolean, deletions json
-    )
+           fields::json, octet_length(fields), CASE WHEN deleted THEN now() END, deletions
+    FROM ROWS FROM (
+        json_to_recordset(CAST(:rows AS json)) AS (
+            id uuid, record_type text, parent_id uuid, parent_type text, revision bigint,
+            deleted boolean, deletions json
+        ),
+        string_to_table(:field_lines, chr(10))
+    ) AS pushed (id, record_type, parent_id, parent_type, revision, deleted, deletions, fields)
     ON CONFLICT (id, owner_id, record_type) DO UPDATE SET
         revision = excluded.revision,
         fields = excluded.fields,
@@ -63,7 +76,7 @@ UPSERT_RECORDS = text("""
 """)
 
 # PostgreSQL builds each list's JSON, so that a pull neither parses nor encodes a record.
-SELECT_PAGE = text("""
+SELECT_PAGE = text(f"""
     WITH page AS (
         SELECT revision, record_type,
                CASE WHEN record_type = ANY(:file_types)
@@ -73,7 +86,7 @@ SELECT_PAGE = text("""
                sum(fields_size_bytes) OVER (ORDER BY revision) - fields_size_bytes AS offset_bytes
         FROM records
         WHERE owner_id = :owner_id AND revision > :after_revision
-          AND revision > 0 -- the predicate of ix_records_owner_id_revision
+          AND {OWNER_INDEX_PREDICATE}
         ORDER BY revision
         LIMIT :max_count
     )
@@ -84,7 +97,7 @@ SELECT_PAGE = text("""
 """)
 
 
-def save_records(session: Session, locked_user: User, records: Iterable[StoredRecord]) -> None:
+def save_records(session: Session, locked_user: User, records: Collection[StoredRecord]) -> None:
     """Inserts or updates `records`, giving each its own new revision."""
     rows = []
     for revision, record in enumerate(records, start=locked_user.revision + 1):
@@ -96,21 +109,23 @@ def save_records(session: Session, locked_user: User, records: Iterable[StoredRe
                 "parent_id": parent_id,
                 "parent_type": parent_type,
                 "revision": revision,
-                "fields": record.fields,
                 "deleted": not record.is_live,
                 "deletions": [] if record.is_live else list(map(list, record.deletions)),
             }
         )
-    session.execute(
-        UPSERT_RECORDS, {"owner_id": locked_user.id, "rows": orjson.dumps(rows).decode()}
-    )
+    parameters = {
+        "owner_id": locked_user.id,
+        "rows": orjson.dumps(rows).decode(),
+        "field_lines": b"\n".join(orjson.dumps(record.fields) for record in records).decode(),
+    }
+    session.execute(UPSERT_RECORDS, parameters)
     locked_user.revision += len(rows)
 
 
 def load_records(
     session: Session, owner_id: UUID, keys: Collection[RecordKey]
 ) -> dict[RecordKey, StoredRecord]:
-    records = _select_by_ids(session, owner_id, Record.id, keys)
+    records = _select_by_ids(session, owner_id, SELECT_BY_ID, keys)
     return {record.key: record for record in records if record.key in keys}
 
 
@@ -118,7 +133,7 @@ def load_children(
     session: Session, owner_id: UUID, parent_keys: Collection[RecordKey]
 ) -> dict[RecordKey, StoredRecord]:
     """Returns both live and deleted children."""
-    records = _select_by_ids(session, owner_id, Record.parent_id, parent_keys)
+    records = _select_by_ids(session, owner_id, SELECT_BY_PARENT_ID, parent_keys)
     return {record.key: record for record in records if record.parent_key in parent_keys}
 
 
@@ -136,20 +151,17 @@ def load_page(
     return [EncodedList(*row) for row in session.execute(SELECT_PAGE, parameters)]
 
 
+def delete_all_records(session: Session, owner_id: UUID) -> None:
+    session.execute(delete(Record).where(Record.owner_id == owner_id, OWNER_INDEX_PREDICATE))
+
+
 def _select_by_ids(
-    session: Session,
-    owner_id: UUID,
-    id_column: InstrumentedAttribute[str | None],
-    keys: Collection[RecordKey],
+    session: Session, owner_id: UUID, statement: Executable, keys: Collection[RecordKey]
 ) -> list[StoredRecord]:
     if not keys:
         return []
-    ids = cast(func.string_to_array(",".join(key.id for key in keys), ","), ARRAY(Uuid))
-    rows = session.execute(
-        select(Record.record_type, Record.fields, Record.deletions, HAS_FILE).where(
-            Record.owner_id == owner_id, id_column == any_(ids)
-        )
-    )
+    parameters = {"owner_id": owner_id, "ids": ",".join(key.id for key in keys)}
+    rows = session.connection().execute(statement, parameters).all()
     return [
         StoredRecord(
             RecordKey(record_type, fields["id"]),

@@ -2,13 +2,15 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from keyday.errors import InvalidTokenError
 from keyday.models import DeletionRequest, User
 
 ACTIVE_USERS = select(User).where(User.active)
+SELECT_USER = ACTIVE_USERS.where(User.id == bindparam("user_id"))
+LOCK_USER = SELECT_USER.with_for_update(key_share=True)
 
 
 def insert_user(session: Session, user: User) -> User:
@@ -22,13 +24,12 @@ def find_user_by_email(session: Session, email: str) -> User | None:
 
 
 def get_user(session: Session, user_id: UUID) -> User:
-    return _require_user(session.scalar(ACTIVE_USERS.where(User.id == user_id)))
+    return _require_user(session.scalar(SELECT_USER, {"user_id": user_id}))
 
 
 def lock_user(session: Session, user_id: UUID) -> User:
     """Serializes all writes to the account's records, files and shares until the commit."""
-    statement = ACTIVE_USERS.where(User.id == user_id).with_for_update(key_share=True)
-    return _require_user(session.scalar(statement))
+    return _require_user(session.scalar(LOCK_USER, {"user_id": user_id}))
 
 
 def list_user_ids(session: Session) -> Sequence[UUID]:
@@ -36,7 +37,7 @@ def list_user_ids(session: Session) -> Sequence[UUID]:
 
 
 def delete_user(session: Session, user_id: UUID) -> User:
-    """Deletes the user and, by cascade, every row that it owns."""
+    """Deletes the user and, by cascade, its sessions, shares and batch ids."""
     return session.scalars(delete(User).where(User.id == user_id).returning(User)).one()
 
 

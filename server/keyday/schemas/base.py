@@ -1,11 +1,9 @@
-from datetime import UTC, datetime
 from typing import Annotated, Literal
 
 from pydantic import (
     AwareDatetime,
     BaseModel,
     ConfigDict,
-    Field,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
@@ -35,8 +33,6 @@ Language = Literal["en", "ru"]
 
 Timestamp = Annotated[
     AwareDatetime,
-    # The bounds keep the conversion to UTC inside the range of `datetime`.
-    Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC)),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -7,12 +7,12 @@ from pydantic import Field, StrictBool, StrictFloat, StrictInt, field_validator
 
 from keyday.limits import MAX_COMMENT_LENGTH
 from keyday.schemas import values
-from keyday.schemas.base import Language, Schema, Timestamp, limit_text
+from keyday.schemas.base import Language, Schema, limit_text
 
 
 class SyncedRecord(Schema):
     id: values.Id
-    updated_at: Timestamp
+    updated_at: values.RecordTimestamp
     deleted: StrictBool = False
 
 
@@ -51,14 +51,14 @@ class Room(SyncedRecord):
         default=[], max_length=20, fail_fast=True
     )
     number: Annotated[StrictInt, Field(ge=1, le=1_000_000)] | None = None
-    created_at: Timestamp | None = None
+    created_at: values.RecordTimestamp | None = None
 
 
 class Visit(SyncedRecord):
     project_id: values.Id
     visit_date: date
     completed: StrictBool = False
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
 
 
 class DefectRecord(SyncedRecord):
@@ -70,7 +70,7 @@ class DefectRecord(SyncedRecord):
     comment: Annotated[str, limit_text(MAX_COMMENT_LENGTH)] = ""
     location_note: Annotated[str, limit_text(200)] = ""
     status: Literal["open", "fixed", "disputed"]
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
     text_translations: values.Translations | None = None
     saved_defect_id: values.Id | None = None
     label: values.DefectLabel | None = None
@@ -97,7 +97,7 @@ class Photo(SyncedRecord):
     defect_id: values.Id
     width: values.ImageDimension
     height: values.ImageDimension
-    taken_at: Timestamp
+    taken_at: values.RecordTimestamp
     markup: list[values.MarkupShape] = Field(default=[], max_length=30, fail_fast=True)
     visit_id: values.Id | None = None
 
@@ -114,7 +114,7 @@ class FloorPlan(SyncedRecord):
     project_id: values.Id
     width: values.ImageDimension
     height: values.ImageDimension
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
 
 
 class MeterReading(SyncedRecord):
@@ -122,14 +122,14 @@ class MeterReading(SyncedRecord):
     kind: Literal["electricity", "cold_water", "hot_water", "heat", "gas", "other"]
     serial_number: Annotated[str, limit_text(40)] = ""
     reading: Annotated[StrictFloat, Field(ge=0, le=1e9)] | None = None
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
 
 
 class HandoverItem(SyncedRecord):
     project_id: values.Id
     name: Annotated[str, limit_text(80, min_length=1)]
     quantity: Annotated[StrictInt, Field(ge=1, le=9999)]
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
 
 
 class Signature(SyncedRecord):
@@ -141,14 +141,14 @@ class Signature(SyncedRecord):
     refused: StrictBool = False
     witness_name: values.Name = ""
     strokes: list[values.Stroke] = Field(default=[], max_length=40, fail_fast=True)
-    signed_at: Timestamp
+    signed_at: values.RecordTimestamp
     content_hash: values.ContentHash = ""
 
 
 class DocumentExport(SyncedRecord):
     project_id: values.Id
     type: Literal["report", "certificate", "reinspection"]
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
     verdict: values.Verdict | None = None
     document_number: Annotated[str, limit_text(40)] = ""
     file_name: Annotated[str, limit_text(200)] = ""
@@ -178,5 +178,5 @@ class Conflict(SyncedRecord):
     record_type: values.ConflictRecordType
     record_id: values.Id
     older_values: values.OlderValues
-    created_at: Timestamp
+    created_at: values.RecordTimestamp
     resolved: StrictBool = False

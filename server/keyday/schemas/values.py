@@ -1,13 +1,20 @@
 """Field types of the synced records."""
 
+from datetime import datetime
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field, JsonValue, StrictFloat, StrictInt, StringConstraints
 from pydantic_core import PydanticCustomError, to_json
 
+from keyday.clock import format_timestamp
 from keyday.schemas.base import Schema, limit_text
 
 MAX_OLDER_VALUES_BYTES = 64 * 1024
+ZONED_TIMESTAMP_PATTERN = (
+    r"^[0-9]{4}-[0-9]{2}-[0-9]{2}"
+    r"T[0-9]{2}:[0-9]{2}(:[0-9]{2}(\.[0-9]{1,9})?)?"
+    r"(Z|[+-][0-9]{2}(:?[0-9]{2})?)$"
+)
 
 Severity = Literal["minor", "major", "critical"]
 Verdict = Literal["accepted", "accepted_with_defects", "rejected"]
@@ -30,7 +37,24 @@ ConflictRecordType = Literal[
     "companyProfiles",
 ]
 
-# A string, because building and formatting `UUID` objects would double the cost of validation.
+
+def _normalize_timestamp(text: str) -> str:
+    moment = datetime.fromisoformat(text)
+    if len(text) == len("2000-01-01T00:00:00.000Z") and text.endswith("Z"):
+        return text
+    try:
+        return format_timestamp(moment)
+    except OverflowError as error:
+        raise ValueError("The timestamp's year in UTC is outside 1..9999") from error
+
+
+# Ids and timestamps stay strings: converting them to objects and back doubles a record's cost.
+RecordTimestamp = Annotated[
+    str,
+    StringConstraints(pattern=ZONED_TIMESTAMP_PATTERN),
+    AfterValidator(_normalize_timestamp),
+    Field(json_schema_extra={"format": "date-time"}),
+]
 Id = Annotated[
     str,
     StringConstraints(

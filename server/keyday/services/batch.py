@@ -20,7 +20,7 @@ MAX_DELETIONS_PER_RECORD = 20
 _get_wire_name = cache(to_camel)
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class PushedChange:
     index: int
     record: StoredRecord
@@ -36,9 +36,10 @@ class PushedChange:
 def list_changes(request: PushRequest) -> list[PushedChange]:
     """Returns the batch in its normalized wire form, parents first."""
     changes = []
+    wire_batch = request.model_dump(mode="json")
     for record_type, entries in request.get_changes_by_type().items():
         for index, entry in enumerate(entries):
-            versions = entry.model_dump(mode="json")
+            versions = wire_batch[record_type][index]
             fields = versions["record"]
             record = StoredRecord(RecordKey(record_type, fields["id"]), fields)
             changes.append(PushedChange(index, record, versions["baseRecord"], entry))

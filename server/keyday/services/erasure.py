@@ -3,7 +3,7 @@ from uuid import UUID
 
 from keyday.clock import get_now
 from keyday.models import PendingMail
-from keyday.repositories import pending_mails, shares, user_sessions, users
+from keyday.repositories import pending_mails, records, shares, user_sessions, users
 from keyday.resources import Resources
 from keyday.schemas.accounts import DeletionRequestResponse
 from keyday.schemas.events import SessionEndedEvent
@@ -36,6 +36,7 @@ def _erase_next_account(resources: Resources) -> bool:
             return False
         # Files go before the commit: if this fails, the request stays open and is retried.
         resources.media.delete_account_files(deletion_request.user_id)
+        records.delete_all_records(session, deletion_request.user_id)
         user = users.delete_user(session, deletion_request.user_id)
         deletion_request.completed_at = get_now()
         confirmation = PendingMail(

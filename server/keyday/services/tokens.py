@@ -39,8 +39,8 @@ def authenticate_token(resources: Resources, token: str) -> Principal:
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     session_id = UUID(claims["jti"])
-    with resources.autocommit_database() as session:
-        user_id = user_sessions.find_session_user_id(session, session_id)
+    with resources.autocommit_engine.connect() as connection:
+        user_id = user_sessions.find_session_user_id(connection, session_id)
     if user_id is None:
         raise InvalidTokenError
     return Principal(user_id, session_id)

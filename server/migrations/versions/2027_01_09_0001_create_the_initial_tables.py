@@ -87,9 +87,6 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint("file_size_bytes > 0", name=op.f("ck_records_file_size_bytes")),
         sa.ForeignKeyConstraint(
-            ["owner_id"], ["users.id"], name=op.f("fk_records_users"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
             ["parent_id", "owner_id", "parent_type"],
             ["records.id", "records.owner_id", "records.record_type"],
             name=op.f("fk_records_records"),

@@ -115,6 +115,7 @@ def test_value_is_limited(phone, record_type, field, largest_valid, smallest_inv
         ("projects", "updatedAt", "2025-03-01T10:00:00"),
         ("projects", "updatedAt", "0001-01-01T00:00:00+14:00"),
         ("projects", "updatedAt", "9999-12-31T23:59:59-12:00"),
+        ("projects", "updatedAt", "2025-02-30T10:00:00.000Z"),
         ("projects", "inspectionDate", "2025-02-30"),
         ("rooms", "order", 10**30),
         ("defects", "label", "D-1.1\n"),
