@@ -39,7 +39,7 @@ def run_api(environment: Mapping[str, str]) -> Iterator[Process]:
     except (OSError, OverflowError, ValueError) as error:
         raise StartupError(f"Cannot listen on API_HOST={host} API_PORT={port}: {error}") from error
     arguments = ["uvicorn", "--factory", "keyday.app:create_app", "--host", host, "--port", port]
-    arguments += ["--ws-max-size=4096", "--log-level=warning"]
+    arguments += ["--timeout-keep-alive=75", "--ws-max-size=4096", "--log-level=warning"]
     with _run_module(arguments, environment) as process:
         _wait_until_responding(process, LOOPBACK_ADDRESS if host == "0.0.0.0" else host, int(port))
         yield process
