@@ -1,7 +1,7 @@
 import { markupColors, tones } from "../../mobile/styles/tokens";
 import { createSolidImage, findRelativeBounds } from "../support/colorBounds";
 import { expect, test } from "../support/fixtures";
-import { extractPdfPages, renderPdfPage } from "../support/pdf";
+import { renderPdfPageWith } from "../support/renderPdfPageWith";
 
 // Positions are measured in rendered pixels, on images of colors that the app never uses.
 
@@ -11,7 +11,6 @@ const ARROW_TAIL = [0.15, 0.35];
 const ARROW_TIP = [0.55, 0.75];
 const PIN = [0.7, 0.4];
 const MAX_POSITION_ERROR = 0.015;
-const PDF_DPI = 200;
 
 const ARROW_BOUNDS = {
   left: ARROW_TAIL[0],
@@ -105,13 +104,9 @@ async function expectPositionsInReport(phone, { projectId }) {
   await phone.navigate("Documents", { projectId });
   await getButton(phone, "Export PDF").click();
   const { bytes } = await phone.takeSharedFile();
-  function renderPageWith(title) {
-    const pageIndex = extractPdfPages(bytes).findLastIndex((text) => text.includes(title));
-    return renderPdfPage(bytes, pageIndex + 1, PDF_DPI);
-  }
 
-  expectBounds(await measureArrow(renderPageWith("Photo appendix")), ARROW_BOUNDS);
-  expectBounds(await measurePin(renderPageWith("Floor plan")), {
+  expectBounds(await measureArrow(renderPdfPageWith(bytes, "Photo appendix")), ARROW_BOUNDS);
+  expectBounds(await measurePin(renderPdfPageWith(bytes, "Floor plan")), {
     centerX: PIN[0],
     centerY: PIN[1],
   });

@@ -1,6 +1,8 @@
 import { i18n } from "../../mobile/locales";
 import { expect, test } from "../support/fixtures";
 import { LAYOUTS } from "../support/layouts";
+import { renderPdfPageWith } from "../support/renderPdfPageWith";
+import { saveArtifact } from "../support/screenshots";
 
 for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
   const t = i18n.getFixedT(layout.language, "plan");
@@ -64,6 +66,14 @@ test("floor plan with 120 pins", async ({ launchPhone }) => {
 
   await phone.pinch(page.getByTestId("plan-viewer"), 3.5);
   await phone.saveScreenshot("plan/zoomed");
+});
+
+test("the report's plan page with 120 pins", async ({ launchPhone }) => {
+  const phone = await launchPhone({ demo: true, seed: addManyPins });
+  await phone.navigate("Documents", { projectId: phone.demo.projectId });
+  await phone.page.getByRole("button", { name: "Export PDF" }).click();
+  const { bytes } = await phone.takeSharedFile();
+  await saveArtifact("plan/report-page.png", renderPdfPageWith(bytes, "Floor plan"));
 });
 
 for (const [stateName, sql, expectedText] of [

@@ -1,118 +1,147 @@
-import { chunk, clamp, minBy, range } from "es-toolkit";
+import { chunk, partition, range, sortBy } from "es-toolkit";
 
-import { getDistance, toAbsolutePoint } from "./geometry";
 import { getPinKind, getPinSymbolPath, getPinText } from "./pins";
 
-// A printed pin is a symbol on the exact spot and a label joined to it by a leader line. Labels
-// take the cells of a grid, so they cannot overlap however close the spots are.
+// A printed pin is a symbol on its exact `spot` and a label at a nearby `center`, joined by a
+// leader line. No label covers a spot or another label. A leader passes under another label only
+// where a cluster leaves no alternative.
+
+const { abs } = Math;
 
 const MAX_PINS_PER_PAGE = 120;
 const DEFAULT_FONT_SIZE = 7;
+const DIRECTION_COUNT = 24;
+const RING_COUNT = 20;
 
 // Multiples of the font size.
-const CHARACTER_WIDTH_EM = 0.58;
-const LABEL_PADDING_EM = 0.6;
+const CHARACTER_WIDTH_EM = 0.56;
+const LABEL_PADDING_EM = 0.5;
 const LABEL_HEIGHT_EM = 1.45;
-const LABEL_GAP_EM = 0.55;
+const LABEL_GAP_EM = 0.2;
 const SYMBOL_RADIUS_EM = 0.4;
-const SPOT_CLEARANCE_EM = 0.75;
+const SPOT_CLEARANCE_EM = 0.7;
+const MIN_LEADER_LENGTH_EM = 0.9;
+const RING_STEP_EM = 1.7;
+const NEIGHBORHOOD_EM = 5;
 
 function getMetrics(defects, fontSize) {
   const characterCount = Math.max(...defects.map((defect) => getPinText(defect).length));
+  const width = (characterCount * CHARACTER_WIDTH_EM + LABEL_PADDING_EM) * fontSize;
+  const height = LABEL_HEIGHT_EM * fontSize;
+  // An extent is the half-size of a box.
+  const getLabelExtent = (marginEm) => ({
+    x: width / 2 + marginEm * fontSize,
+    y: height / 2 + marginEm * fontSize,
+  });
   return {
-    labelWidth: (characterCount * CHARACTER_WIDTH_EM + LABEL_PADDING_EM) * fontSize,
-    labelHeight: LABEL_HEIGHT_EM * fontSize,
-    gap: LABEL_GAP_EM * fontSize,
-    symbolRadius: SYMBOL_RADIUS_EM * fontSize,
-    clearance: SPOT_CLEARANCE_EM * fontSize,
+    fontSize,
+    labelExtent: getLabelExtent(0),
+    spotExtent: getLabelExtent(SPOT_CLEARANCE_EM),
+    leaderExtent: getLabelExtent(LABEL_GAP_EM),
+    firstRingExtent: getLabelExtent(MIN_LEADER_LENGTH_EM),
+    overlapExtent: { x: width + LABEL_GAP_EM * fontSize, y: height + LABEL_GAP_EM * fontSize },
   };
 }
 
-function listCellCenters(planLength, minCellLength) {
-  const cellCount = Math.max(1, Math.floor(planLength / minCellLength));
-  return range(cellCount).map((index) => ((index + 0.5) * planLength) / cellCount);
+function isInBox(point, center, extent) {
+  return abs(point.x - center.x) < extent.x && abs(point.y - center.y) < extent.y;
 }
 
-/** Returns the centers of the grid cells in which a label covers none of `spots`. */
-function listFreeCells(spots, planSize, { labelWidth, labelHeight, gap, clearance }) {
-  const columnCenters = listCellCenters(planSize.width, labelWidth + gap);
-  return listCellCenters(planSize.height, labelHeight + gap).flatMap((y) => {
-    const rowSpots = spots.filter(([, spotY]) => Math.abs(spotY - y) < labelHeight / 2 + clearance);
-    return columnCenters
-      .filter((x) => rowSpots.every(([spotX]) => Math.abs(spotX - x) >= labelWidth / 2 + clearance))
-      .map((x) => [x, y]);
-  });
+/** The separating axis test for a segment and a box. */
+function crossesBox(start, end, center, extent) {
+  const halfX = (end.x - start.x) / 2;
+  const halfY = (end.y - start.y) / 2;
+  const offsetX = start.x + halfX - center.x;
+  const offsetY = start.y + halfY - center.y;
+  return (
+    abs(offsetX) < extent.x + abs(halfX) &&
+    abs(offsetY) < extent.y + abs(halfY) &&
+    abs(offsetX * halfY - offsetY * halfX) < extent.x * abs(halfY) + extent.y * abs(halfX)
+  );
 }
 
-function assignNearestCells(spots, freeCells) {
-  const remainingCells = [...freeCells];
-  return spots.map(([x, y]) => {
-    const nearestCell = minBy(remainingCells, (cell) => {
-      const deltaX = cell[0] - x;
-      const deltaY = cell[1] - y;
-      return deltaX * deltaX + deltaY * deltaY;
+/** Returns the candidate offsets from a spot to its label's center, nearest first. */
+function listLabelOffsets({ firstRingExtent, fontSize }) {
+  const offsets = range(DIRECTION_COUNT).flatMap((directionIndex) => {
+    const angle = (2 * Math.PI * directionIndex) / DIRECTION_COUNT;
+    const [unitX, unitY] = [Math.sin(angle), -Math.cos(angle)];
+    const firstDistance = Math.min(firstRingExtent.x / abs(unitX), firstRingExtent.y / abs(unitY));
+    return range(RING_COUNT).map((ringIndex) => {
+      const distance = firstDistance + ringIndex * RING_STEP_EM * fontSize;
+      return { x: unitX * distance, y: unitY * distance, distance };
     });
-    remainingCells.splice(remainingCells.indexOf(nearestCell), 1);
-    return nearestCell;
   });
+  return sortBy(offsets, ["distance"]);
 }
 
-/** Swaps cells while that shortens the leaders. Two leaders that cross always get shorter. */
-function uncrossLeaders(spots, cells) {
-  const distances = spots.map((spot) => cells.map((cell) => getDistance(spot, cell)));
-  const cellIndexes = range(spots.length);
-  let hasSwapped = true;
-  while (hasSwapped) {
-    hasSwapped = false;
-    for (let first = 1; first < spots.length; first++) {
-      for (let second = 0; second < first; second++) {
-        const firstCellIndex = cellIndexes[first];
-        const secondCellIndex = cellIndexes[second];
-        const currentLength = distances[first][firstCellIndex] + distances[second][secondCellIndex];
-        const swappedLength = distances[first][secondCellIndex] + distances[second][firstCellIndex];
-        if (swappedLength < currentLength) {
-          cellIndexes[first] = secondCellIndex;
-          cellIndexes[second] = firstCellIndex;
-          hasSwapped = true;
-        }
-      }
-    }
+/** Spots with the most neighbors are labeled first, before other labels block their leaders. */
+function sortByDensity(spots, fontSize) {
+  const extent = { x: NEIGHBORHOOD_EM * fontSize, y: NEIGHBORHOOD_EM * fontSize };
+  const neighborCounts = new Map(
+    spots.map((spot) => [spot, spots.filter((other) => isInBox(other, spot, extent)).length]),
+  );
+  return sortBy(spots, [(spot) => -neighborCounts.get(spot)]);
+}
+
+/** Returns a Map from each of `spots` that can be labeled to its label's center. */
+function placeLabels(spots, planSize, metrics) {
+  const { fontSize, labelExtent, spotExtent, leaderExtent, overlapExtent } = metrics;
+  const planCenter = { x: planSize.width / 2, y: planSize.height / 2 };
+  const planExtent = { x: planCenter.x - labelExtent.x, y: planCenter.y - labelExtent.y };
+  const offsets = listLabelOffsets(metrics);
+  const labels = [];
+
+  const isFree = (center) =>
+    isInBox(center, planCenter, planExtent) &&
+    !labels.some((label) => isInBox(label.center, center, overlapExtent)) &&
+    !spots.some((spot) => isInBox(spot, center, spotExtent));
+  const hidesLeader = (spot, center) =>
+    labels.some(
+      (label) =>
+        crossesBox(spot, center, label.center, leaderExtent) ||
+        crossesBox(label.spot, label.center, center, leaderExtent),
+    );
+
+  for (const spot of sortByDensity(spots, fontSize)) {
+    const getCenter = (offset) => ({ x: spot.x + offset.x, y: spot.y + offset.y });
+    const findOffset = (isAcceptable) => offsets.find((offset) => isAcceptable(getCenter(offset)));
+    const bestOffset =
+      findOffset((center) => !hidesLeader(spot, center) && isFree(center)) ?? findOffset(isFree);
+    if (bestOffset) labels.push({ spot, center: getCenter(bestOffset) });
   }
-  return cellIndexes.map((cellIndex) => cells[cellIndex]);
+  // On a plan with no free position at all, one label covers its spot, so that paging terminates.
+  if (labels.length === 0) labels.push({ spot: spots[0], center: spots[0] });
+  return new Map(labels.map(({ spot, center }) => [spot, center]));
 }
 
-function buildPin(defect, [x, y], [centerX, centerY], { labelWidth, labelHeight, symbolRadius }) {
+function buildPin({ defect, x, y }, center, { labelExtent, fontSize }) {
   const kind = getPinKind(defect);
-  const left = centerX - labelWidth / 2;
-  const top = centerY - labelHeight / 2;
-  // The leader ends inside the label, so that it also meets a rounded corner.
-  const inset = labelHeight / 2;
   return {
     defect,
     kind,
     text: getPinText(defect),
     x,
     y,
-    symbolPath: getPinSymbolPath(kind, { x, y }, symbolRadius),
-    labelBox: { x: left, y: top, width: labelWidth, height: labelHeight },
-    leaderEnd: { x: clamp(x, left + inset, left + labelWidth - inset), y: centerY },
+    symbolPath: getPinSymbolPath(kind, { x, y }, SYMBOL_RADIUS_EM * fontSize),
+    labelBox: {
+      x: center.x - labelExtent.x,
+      y: center.y - labelExtent.y,
+      width: 2 * labelExtent.x,
+      height: 2 * labelExtent.y,
+    },
+    leaderEnd: center,
   };
 }
 
-/** Returns one page, or several if the plan has too few free cells for all of `defects`. */
-function layoutPages(defects, planSize, fontSize) {
-  const metrics = getMetrics(defects, fontSize);
-  const spots = defects.map(({ pin }) => toAbsolutePoint([pin.x, pin.y], planSize));
-  const freeCells = listFreeCells(spots, planSize, metrics);
-  const hasEnoughCells = freeCells.length >= spots.length;
-  if (!hasEnoughCells && defects.length > 1) {
-    const halves = chunk(defects, Math.ceil(defects.length / 2));
-    return halves.flatMap((half) => layoutPages(half, planSize, fontSize));
-  }
-  const cells = hasEnoughCells
-    ? uncrossLeaders(spots, assignNearestCells(spots, freeCells))
-    : spots;
-  return [defects.map((defect, index) => buildPin(defect, spots[index], cells[index], metrics))];
+/** Spots that get no label are printed on a further copy of the plan. */
+function layoutPages(spots, planSize, metrics) {
+  if (spots.length === 0) return [];
+  const centersBySpot = placeLabels(spots, planSize, metrics);
+  const [labeledSpots, remainingSpots] = partition(spots, (spot) => centersBySpot.has(spot));
+  return [
+    labeledSpots.map((spot) => buildPin(spot, centersBySpot.get(spot), metrics)),
+    ...layoutPages(remainingSpots, planSize, metrics),
+  ];
 }
 
 /**
@@ -121,7 +150,12 @@ function layoutPages(defects, planSize, fontSize) {
  */
 export function layoutPinPages(defects, { width, height, fontSize = DEFAULT_FONT_SIZE }) {
   const pinnedDefects = defects.filter((defect) => defect.pin);
-  return chunk(pinnedDefects, MAX_PINS_PER_PAGE).flatMap((pageDefects) =>
-    layoutPages(pageDefects, { width, height }, fontSize),
-  );
+  return chunk(pinnedDefects, MAX_PINS_PER_PAGE).flatMap((pageDefects) => {
+    const spots = pageDefects.map((defect) => ({
+      defect,
+      x: defect.pin.x * width,
+      y: defect.pin.y * height,
+    }));
+    return layoutPages(spots, { width, height }, getMetrics(pageDefects, fontSize));
+  });
 }

@@ -1,10 +1,11 @@
-import { range, uniq } from "es-toolkit";
+import { range, sumBy, uniq } from "es-toolkit";
 
 import { layoutPinPages } from "../../domain/pinLabelLayout";
 import { clusterPins, getPinKind, getPinSymbolPath, PIN_KINDS } from "../../domain/pins";
 
 const A4_PORTRAIT_PLAN = { width: 515, height: 680 };
 const A4_LANDSCAPE_PLAN = { width: 515, height: 364 };
+const LEADER_FRACTIONS = range(40).map((index) => index / 40);
 
 /** Scatters pins over a square of side `spread` at `origin`, with a low-discrepancy sequence. */
 function buildDefects(count, { origin = 0, spread = 1 } = {}) {
@@ -34,6 +35,10 @@ function boxesOverlap(first, second) {
   );
 }
 
+function containsPoint(box, { x, y }, margin = 0) {
+  return boxesOverlap(box, { x: x - margin, y: y - margin, width: 2 * margin, height: 2 * margin });
+}
+
 describe.each([
   ["spread over a portrait plan", A4_PORTRAIT_PLAN, {}],
   ["spread over a landscape plan", A4_LANDSCAPE_PLAN, {}],
@@ -42,29 +47,26 @@ describe.each([
 ])("120 pins %s", (_, planSize, distribution) => {
   const defects = buildDefects(120, distribution);
   const pages = layoutPinPages(defects, planSize);
-  const [pins] = pages;
+  const pins = pages.flat();
+  const countCollisions = (predicate) => sumBy(pages, (page) => countPairs(page, predicate));
 
-  test("fit on one page", () => {
-    expect(pages.map((page) => page.length)).toEqual([120]);
-  });
-
-  test("stay on their exact spots", () => {
-    expect(pins.map(({ x, y }) => [x, y])).toEqual(
-      defects.map(({ pin }) => [pin.x * planSize.width, pin.y * planSize.height]),
+  test("are each printed once, on the exact spot", () => {
+    const expectedSpots = defects.map(({ label, pin }) =>
+      [label, pin.x * planSize.width, pin.y * planSize.height].join(),
     );
+
+    const spots = pins.map(({ defect, x, y }) => [defect.label, x, y].join());
+    expect(spots.sort()).toEqual(expectedSpots.sort());
   });
 
   test("have labels that do not overlap", () => {
-    expect(countPairs(pins, (first, second) => boxesOverlap(first.labelBox, second.labelBox))).toBe(
+    expect(countCollisions((first, second) => boxesOverlap(first.labelBox, second.labelBox))).toBe(
       0,
     );
   });
 
   test("have labels that cover no spot", () => {
-    const coversSpot = ({ labelBox }, { x, y }) =>
-      boxesOverlap(labelBox, { x: x - 3, y: y - 3, width: 6, height: 6 });
-
-    expect(countPairs(pins, coversSpot)).toBe(0);
+    expect(countCollisions(({ labelBox }, spot) => containsPoint(labelBox, spot, 3))).toBe(0);
   });
 
   test("have labels that stay on the plan", () => {
@@ -75,10 +77,34 @@ describe.each([
   });
 });
 
-test("1,200 pins are printed on ten copies of the plan", () => {
-  const pages = layoutPinPages(buildDefects(1200), A4_PORTRAIT_PLAN);
+test.each([
+  ["spread over the plan", {}],
+  ["in one small room", { origin: 0.4, spread: 0.15 }],
+])("120 pins %s fit on one page", (_, distribution) => {
+  expect(layoutPinPages(buildDefects(120, distribution), A4_LANDSCAPE_PLAN)).toHaveLength(1);
+});
 
-  expect(pages.map((page) => page.length)).toEqual(Array(10).fill(120));
+test.each([
+  [120, "spread over the plan", {}],
+  [15, "in one small room", { origin: 0.4, spread: 0.15 }],
+])("no leader of %i pins %s passes under another label", (pinCount, _, distribution) => {
+  const coversLeader = ({ labelBox }, { x, y, leaderEnd }) =>
+    LEADER_FRACTIONS.some((fraction) =>
+      containsPoint(labelBox, {
+        x: x + (leaderEnd.x - x) * fraction,
+        y: y + (leaderEnd.y - y) * fraction,
+      }),
+    );
+
+  const [pins] = layoutPinPages(buildDefects(pinCount, distribution), A4_LANDSCAPE_PLAN);
+
+  expect(countPairs(pins, coversLeader)).toBe(0);
+});
+
+test("no page has more than 120 pins", () => {
+  const pages = layoutPinPages(buildDefects(300), A4_PORTRAIT_PLAN);
+
+  expect(pages.map((page) => page.length)).toEqual([120, 120, 60]);
 });
 
 test("a plan too narrow for 120 labels gets more pages and loses no pin", () => {
