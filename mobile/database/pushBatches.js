@@ -28,7 +28,9 @@ async function selectDirtyEntries(transaction, { maxRecordCount, maxBytes }) {
       [transaction.ownerId, deleted, maxRecordCount - items.length + 1],
     );
     for (const row of rows) {
-      const entry = { record: toSyncRecord(collectionName, row), baseRecord: row.baseRecord };
+      // After an epoch change a base can hold nothing but the values that an editor showed.
+      const baseRecord = row.baseRecord?.id ? row.baseRecord : null;
+      const entry = { record: toSyncRecord(collectionName, row), baseRecord };
       byteCount += countJsonBytes(entry);
       const isFull = items.length === maxRecordCount || byteCount > maxBytes;
       if (isFull && items.length > 0) return { items, hasMore: true };
@@ -92,13 +94,17 @@ export function acknowledgeBatch(database, batch) {
  * the next ones. A tombstone cannot be corrected by the user, so it loses its unsent edits instead.
  */
 export function refuseBatch(database, refusedLists) {
-  return closeBatch(database, refusedLists, (row, { record, syncError }, isUnchanged) => {
-    if (!isUnchanged) return {};
-    if (!row.deleted) return { syncError };
-    if (row.baseRecord === null) return { dirty: false };
-    const plainTombstone = { ...row.baseRecord, deleted: true, updatedAt: row.updatedAt };
-    return isEqual(plainTombstone, record) ? { syncError } : plainTombstone;
-  });
+  return closeBatch(
+    database,
+    refusedLists,
+    (row, { record, baseRecord, syncError }, isUnchanged) => {
+      if (!isUnchanged) return {};
+      if (!row.deleted) return { syncError };
+      if (baseRecord === null) return { dirty: false };
+      const plainTombstone = { ...baseRecord, deleted: true, updatedAt: row.updatedAt };
+      return isEqual(plainTombstone, record) ? { syncError } : plainTombstone;
+    },
+  );
 }
 
 /** Lets refused rows be sent again: their parent, or the server, may have changed since. */

@@ -106,7 +106,8 @@ export function updateRecord(database, collectionName, id, changes, seenValues =
       seenValues,
       (value, fieldName) => fieldName in values && differsFromRow(value, fieldName),
     );
-    const baseRecord = row.baseRecord && { ...row.baseRecord, ...replacedValues };
+    const isEditorStale = row.wasSent && Object.keys(replacedValues).length > 0;
+    const baseRecord = isEditorStale ? { ...row.baseRecord, ...replacedValues } : row.baseRecord;
     const editedRow = applyEdit(row, { ...values, baseRecord }, transaction.getNow());
     await upsertRows(transaction, collectionName, [editedRow]);
     return editedRow;

@@ -91,6 +91,19 @@ test("a lost text can be reviewed although its project was deleted before the pu
   ]);
 });
 
+test("a stale editor saved during the push after an epoch change loses no text", async () => {
+  const { phone, otherPhone, defect } = await setUpSyncedPhones(server);
+  await editDefect(otherPhone, defect, { text: "Unseen text" });
+  await syncInOrder(otherPhone, phone);
+  await server.changeEpoch(phone.database.ownerId);
+  const saveEditor = () => editDefect(phone, defect, { text: "Typed" }, { text: defect.text });
+
+  await phone.sync({ intercept: runDuringRequest(PUSH_PATH, saveEditor) });
+  await phone.sync();
+
+  expect(await readDefect(phone, defect)).toMatchObject({ text: "Typed", comment: "Unseen text" });
+});
+
 test("a comment of the greatest length, in four-byte characters, arrives whole", async () => {
   const { phone, otherPhone, defect } = await setUpSyncedPhones(server);
   const comment = "𝄞".repeat(MAX_LENGTHS.comment);

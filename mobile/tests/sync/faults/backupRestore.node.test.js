@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { cp, mkdtemp, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -17,44 +17,36 @@ import {
 } from "../fixtures";
 import { runProgram } from "./postgres";
 
-// Follows "Backup and restore" in docs/server.md.
-
 const SERVER_DIRECTORY = path.resolve(__dirname, "../../../../server");
 
 jest.setTimeout(SERVER_START_TIMEOUT_MS);
 const server = setUpRealServer();
 let backupDirectory, fixture, laterPhoto;
 
-async function createBackup() {
-  const dumpPath = path.join(backupDirectory, "keyday.dump");
-  await runProgram("pg_dump", ["--format=custom", `--file=${dumpPath}`, server.databaseUrl]);
-  await cp(server.mediaDirectory, path.join(backupDirectory, "media"), { recursive: true });
-  return dumpPath;
-}
-
-async function restoreBackup(dumpPath) {
-  const { baseUrl, databaseUrl, mediaDirectory } = server;
-  // The command reads every setting, but connects only to the database.
+/** Runs the first shell block under `heading` in the server's manual, against the test server. */
+async function runDocumentedCommands(heading) {
+  const manual = await readFile(path.join(SERVER_DIRECTORY, "../docs/server.md"), "utf8");
+  const [, commands] = manual.split(`## ${heading}\n`)[1].match(/```sh\n(.*?)```/s);
+  // The commands read every setting, but connect only to the database.
   const env = {
     ...process.env,
-    DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: mediaDirectory,
-    PUBLIC_BASE_URL: baseUrl,
+    BACKUP_DIRECTORY: backupDirectory,
+    DATABASE_URL: server.databaseUrl,
+    MEDIA_DIRECTORY: server.mediaDirectory,
+    PUBLIC_BASE_URL: server.baseUrl,
     REDIS_URL: "redis://127.0.0.1:0",
     SIGNING_SECRET: randomUUID(),
     MAIL_FROM: "keyday@example.com",
     SMTP_HOST: "127.0.0.1",
   };
+  await runProgram("sh", ["-euc", commands], { cwd: SERVER_DIRECTORY, env });
+}
+
+async function restoreBackupAfterDiskLoss() {
   await Promise.all([server.killApi(), server.stopWorker()]);
-  await runProgram("pg_restore", [
-    "--clean",
-    "--single-transaction",
-    `--dbname=${databaseUrl}`,
-    dumpPath,
-  ]);
-  await rm(mediaDirectory, { recursive: true });
-  await cp(path.join(backupDirectory, "media"), mediaDirectory, { recursive: true });
-  await runProgram("poetry", ["-C", SERVER_DIRECTORY, "run", "keyday-change-epoch"], { env });
+  await rm(server.mediaDirectory, { recursive: true });
+  await mkdir(server.mediaDirectory);
+  await runDocumentedCommands("Restore");
   await server.startApi();
 }
 
@@ -64,14 +56,14 @@ beforeAll(async () => {
   fixture = await setUpUnsyncedPhones(server, { photoCount: 2 });
   const { phone, otherPhone, defect, photos } = fixture;
   await phone.sync();
-  const dumpPath = await createBackup();
+  await runDocumentedCommands("Backup");
 
   await editDefect(phone, defect, { comment: "Typed after the backup" });
   await removeRecord(phone, "photos", photos[1]);
   laterPhoto = await addPhoto(phone, defect);
   await phone.sync();
 
-  await restoreBackup(dumpPath);
+  await restoreBackupAfterDiskLoss();
   await syncInOrder(phone, otherPhone);
 });
 
