@@ -6,11 +6,13 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from importlib.metadata import version
 
+from anyio import to_thread
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
+from keyday.database import POOL_SIZE
 from keyday.error_handlers import register_error_handlers
 from keyday.middleware import BodyLimitMiddleware, PrivacyHeadersMiddleware, RequestLogMiddleware
 from keyday.record_types import JPEG, PDF
@@ -67,6 +69,8 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # collections, some of which traverse every imported module.
     gc.freeze()
     gc.set_threshold(20_000)
+    # Further threads would only wait for a connection, each holding a decoded batch in memory.
+    to_thread.current_default_thread_limiter().total_tokens = POOL_SIZE
     with closing(app.state.resources):
         yield
 
