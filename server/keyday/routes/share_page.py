@@ -1,3 +1,4 @@
+import re
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Response
@@ -16,6 +17,10 @@ PAGE_HEADERS = {
         "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
     )
 }
+# Messengers fetch a link as soon as it is sent, before any recipient has opened it.
+LINK_PREVIEW_USER_AGENT = re.compile(
+    r"bot\b|facebookexternalhit|preview|viber|vkshare|whatsapp/", re.IGNORECASE
+)
 HTML_CONTENT = {"content": {"text/html": {"schema": {"type": "string"}}}}
 
 
@@ -30,11 +35,13 @@ def get_share_page(
     ip_address: IpAddress,
     lang: str = "",
     accept_language: Annotated[str, Header()] = "",
+    user_agent: Annotated[str, Header(include_in_schema=False)] = "",
 ) -> Response:
     """The page at `shareUrl`. A supported `lang` overrides the browser's language."""
     language = negotiate_language(f"{lang},{accept_language}")
+    is_link_preview = bool(LINK_PREVIEW_USER_AGENT.search(user_agent))
     try:
-        snapshot = share_access.open_share(resources, share_id, ip_address)
+        snapshot = share_access.open_share(resources, share_id, ip_address, is_link_preview)
     except ApiError as error:
         html = share_page.render_error_page(error.body.error_code, language)
         return HTMLResponse(html, error.status_code, {**PAGE_HEADERS, **(error.headers or {})})

@@ -17,11 +17,15 @@ from keyday.services import rate_limits
 from keyday.services.files import Download, prepare_download
 
 
-def open_share(resources: Resources, share_id: str, ip_address: str) -> Snapshot:
+def open_share(
+    resources: Resources, share_id: str, ip_address: str, is_link_preview: bool = False
+) -> Snapshot:
     """Returns a `ShareSnapshot` in its wire form, and tells the owner of the first opening."""
     opened_at = get_now()
     with _access_live_share(resources, share_id, ip_address) as (session, share):
-        is_first_opening = shares.mark_share_opened(session, share.id, opened_at)
+        is_first_opening = not is_link_preview and shares.mark_share_opened(
+            session, share.id, opened_at
+        )
         snapshot = {"expiresAt": format_timestamp(share.expires_at), **share.snapshot}
     if is_first_opening:
         event = ShareOpenedEvent(

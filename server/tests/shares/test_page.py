@@ -79,6 +79,23 @@ def test_language_link_overrides_the_browser_language(open_page):
     assert "Open in Keyday" in get_visible_text(page)
 
 
+@pytest.mark.parametrize(
+    ("user_agent", "is_opened"),
+    [
+        ("Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Mobile Safari/604.1", True),
+        ("TelegramBot (like TwitterBot)", False),
+        ("WhatsApp/2.24.1 A", False),
+        ("facebookexternalhit/1.1", False),
+    ],
+)
+def test_link_preview_does_not_count_as_an_opening(
+    inspection, phone, open_page, user_agent, is_opened
+):
+    open_page(headers={"User-Agent": user_agent})
+
+    assert bool(phone.list_shares(inspection.project)[0]["openedAt"]) == is_opened
+
+
 def test_page_of_an_invalid_code_says_so(client):
     assert "This code is no longer valid" in get_visible_text(client.get("/s/000000000000"))
 
