@@ -92,10 +92,12 @@ export function countBySeverity(defects) {
 }
 
 /** Returns "within", "over" or "under"; null when the value or both limits are missing. */
-export function compareWithLimit({ measuredValue, limitMin, limitMax, limitExclusive }) {
+export function compareWithLimit(defect) {
+  const { measuredValue, measuredUnit, limitMin, limitMax, limitExclusive } = defect;
   if (measuredValue === null || (limitMin === null && limitMax === null)) return null;
-  // A lone maximum bounds a deviation, which can be measured in either direction.
-  const value = limitMin === null && limitMax >= 0 ? Math.abs(measuredValue) : measuredValue;
+  // A lone maximum bounds a deviation in either direction. A temperature keeps its sign.
+  const isDeviation = limitMin === null && limitMax >= 0 && measuredUnit !== "celsius";
+  const value = isDeviation ? Math.abs(measuredValue) : measuredValue;
   const exceeds = (left, right) => (limitExclusive ? left >= right : left > right);
   if (limitMax !== null && exceeds(value, limitMax)) return "over";
   if (limitMin !== null && exceeds(limitMin, value)) return "under";
