@@ -3,7 +3,7 @@ import { deleteQueuedFiles } from "./fileDeletions";
 import { insertRecord, listRecords } from "./records";
 import { updateColumns } from "./rows";
 
-const PROJECT_CODE_LENGTH = 4;
+const RANDOM_CODE_LENGTH = 4;
 
 /** Lists the project's exports, newest first, with the parts of one document in order. */
 export function listDocumentExports(database, projectId) {
@@ -11,16 +11,19 @@ export function listDocumentExports(database, projectId) {
   return listRecords(database, "documentExports", { projectId }, orderBy);
 }
 
-/** Returns a number such as "3F9A-02". Deleted exports count, so a number is never reused. */
-export async function getNextDocumentNumber(database, projectId) {
+/**
+ * Returns a number such as "3F9A-02": a random code and the project's counter, which includes
+ * deleted exports. The code separates the documents of two offline phones with the same counter.
+ */
+export async function createDocumentNumber(database, projectId) {
   const { sequenceNumber } = await database.getFirst(
     `SELECT coalesce(max(CAST(substr(documentNumber, instr(documentNumber, '-') + 1) AS INTEGER)), 0)
        + 1 AS sequenceNumber
      FROM documentExports WHERE projectId = ?`,
     [projectId],
   );
-  const projectCode = projectId.slice(0, PROJECT_CODE_LENGTH).toUpperCase();
-  return `${projectCode}-${String(sequenceNumber).padStart(2, "0")}`;
+  const randomCode = database.createId().slice(0, RANDOM_CODE_LENGTH).toUpperCase();
+  return `${randomCode}-${String(sequenceNumber).padStart(2, "0")}`;
 }
 
 /** Creates the records of all `parts` or of none. Each file is already stored at `filePath`. */

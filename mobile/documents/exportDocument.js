@@ -1,9 +1,10 @@
 import { range } from "es-toolkit";
 import pLimit from "p-limit";
 
-import { createDocumentExports, getNextDocumentNumber } from "../database/documentExports";
+import { createDocumentExports, createDocumentNumber } from "../database/documentExports";
 import { storeNumbers } from "../database/storedNumbers";
 import { AppError } from "../domain/errors";
+import { getLocalPath } from "../sync/filePaths";
 import { toLocalDate } from "../utils/dates";
 import { findLatestExport, hashExport } from "./currentExport";
 import { layOutDocument, renderPart } from "./documentLayout";
@@ -11,8 +12,8 @@ import { readDocumentSource } from "./documentSource";
 import { buildFileName } from "./fileName";
 import { formatPartLabel } from "./formatting";
 
-// The share of a part's progress that reading its images takes; printing takes the rest.
-const READING_PROGRESS_SHARE = 0.6;
+// The fraction of a part's progress that reading its images takes; printing takes the rest.
+const READING_PROGRESS_FRACTION = 0.6;
 
 // One export at a time keeps one part in memory and gives each document its own number.
 const enqueueExport = pLimit(1);
@@ -50,7 +51,7 @@ function buildPartFields(id, { source, context, parts }, partNumber) {
     verdict: content.outcome?.verdict ?? null,
     signatureCount: signatures.filter((signature) => !signature.refused).length,
     createdAt: issuedAt,
-    filePath: `documents/${id}.pdf`,
+    filePath: getLocalPath("documentExports", id),
     fileName: buildFileName({
       type,
       language,
@@ -71,7 +72,7 @@ async function printParts(database, deviceServices, layout, contentHash, onProgr
     for (const { partNumber, filePath } of parts) {
       const reportProgress = (fraction) => onProgress?.((partNumber - 1 + fraction) / parts.length);
       const partHtml = await renderPart(deviceServices, layout, partNumber, (fraction) =>
-        reportProgress(fraction * READING_PROGRESS_SHARE),
+        reportProgress(fraction * READING_PROGRESS_FRACTION),
       );
       const { uri } = await printer.printToPdf(partHtml);
       await fileStore.importFile(uri, filePath);
@@ -101,7 +102,7 @@ async function isReusable(fileStore, parts, contentHash) {
 export function exportDocument(database, deviceServices, options, onProgress) {
   return enqueueExport(async () => {
     const source = await readNumberedSource(database, options);
-    const documentNumber = await getNextDocumentNumber(database, options.projectId);
+    const documentNumber = await createDocumentNumber(database, options.projectId);
     const layoutOptions = { ...options, documentNumber };
     const layout = await layOutDocument(database, deviceServices, source, layoutOptions);
     const contentHash = hashExport(source, {

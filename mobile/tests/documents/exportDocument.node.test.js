@@ -43,7 +43,7 @@ test("the number of a deleted document is not used again", async () => {
 
   const [secondExport] = await exportParts("certificate");
 
-  expect(secondExport.documentNumber).toBe(firstExport.documentNumber.replace(/01$/, "02"));
+  expect(secondExport.documentNumber).toMatch(/^[0-9A-F]{4}-02$/);
 });
 
 test("an export is current in any language", async () => {

@@ -1,0 +1,14 @@
+import { exportDocument } from "../../documents/exportDocument";
+import { setUpFakeApi, setUpSyncedPhones } from "../sync/fixtures";
+
+const server = setUpFakeApi();
+
+test("two phones that export without a sync in between issue different numbers", async () => {
+  const { phone, otherPhone, project } = await setUpSyncedPhones(server);
+  const options = { projectId: project.id, type: "report", language: "en", signerName: "" };
+
+  const [first] = await exportDocument(phone.database, phone.device.services, options);
+  const [second] = await exportDocument(otherPhone.database, otherPhone.device.services, options);
+
+  expect(second.documentNumber).not.toBe(first.documentNumber);
+});
