@@ -12,8 +12,9 @@ import { buildReportSections } from "./html/report";
 import { findImageFiles, MAX_THUMBNAIL_LENGTH, readImages } from "./imageFiles";
 import { listImageRequests, splitSections } from "./sections";
 
-// With the fonts, styles and letterhead, a part stays under 25 MB of HTML.
-const MAX_PART_BODY_BYTES = 22_000_000;
+// Android's WebView loads HTML as a base64 data URL of at most 20 MiB, which is 15.7 MB of HTML.
+// The fonts, styles and letterhead take up to 1.2 MB of that.
+const MAX_PART_BODY_BYTES = 14_000_000;
 const OPENING_ITEM_COUNT = 7;
 const MAX_FOOTER_TITLE_LENGTH = 40;
 

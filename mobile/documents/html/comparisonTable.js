@@ -36,7 +36,10 @@ function renderFigure(photo, defect, context) {
 function renderDefectRows(defect, context) {
   const [firstPair = [null, null], ...otherPairs] = zip(defect.beforePhotos, defect.afterPhotos);
   const renderCells = (pair) =>
-    pair.map((photo) => html`<td>${photo && renderFigure(photo, defect, context)}</td>`);
+    pair.map(
+      (photo) =>
+        html`<td class="comparison-column">${photo && renderFigure(photo, defect, context)}</td>`,
+    );
   const renderOtherRow = (pair) =>
     html`<tr>
       <td colspan="2"></td>
@@ -44,7 +47,7 @@ function renderDefectRows(defect, context) {
     </tr>`;
   return html`<tbody>
     <tr>
-      <td>${renderDefectLabel(defect, context)}</td>
+      <td class="number-column">${renderDefectLabel(defect, context)}</td>
       <td>${renderResult(defect, context)}</td>
       ${renderCells(firstPair)}
     </tr>

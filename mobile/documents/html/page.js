@@ -1,6 +1,7 @@
 import { PAGE_MARGIN_POINTS } from "../../device/pageFormat";
 import { colors } from "../../styles/tokens";
 import { html, trustHtml } from "./html";
+import { IOS_CONDITION, IOS_PRINT_STYLES } from "./iosStyles";
 import { DOCUMENT_STYLES } from "./styles";
 
 const PAGE_WIDTH_PIXELS = 794;
@@ -13,7 +14,9 @@ function toCssString(text) {
 
 function renderFontFace(weight, base64) {
   const source = `url(data:font/ttf;base64,${base64})`;
-  return `@font-face { font-family: Inter; font-weight: ${weight}; src: ${source}; }`;
+  return `@font-face {
+    font-family: Inter; font-weight: ${weight}; font-display: swap; src: ${source};
+  }`;
 }
 
 function renderPageRule(leftFooter, rightFooter) {
@@ -32,8 +35,10 @@ export function renderPage({ language, title, leftFooter, rightFooter, fonts, bo
   const rules = [
     renderFontFace(400, fonts.regular),
     renderFontFace(700, fonts.bold),
-    renderPageRule(leftFooter, rightFooter),
     DOCUMENT_STYLES,
+    // WebKit would add the page rule's margin to the one that iOS gets as a print option.
+    `@supports not ${IOS_CONDITION} { ${renderPageRule(leftFooter, rightFooter)} }`,
+    `@supports ${IOS_CONDITION} { @media print { ${IOS_PRINT_STYLES} } }`,
   ];
   return html`<!doctype html>
     <html lang="${language}">

@@ -5,8 +5,7 @@ const TONE_RULES = Object.entries(tones)
   .map(([name, tone]) => `.tone-${name} { color: ${tone.text}; background: ${tone.background}; }`)
   .join("\n");
 
-// The printable area is 687 x 1016 CSS pixels on Android and smaller on iOS, so widths are fluid
-// and no unbreakable block is taller than 900 pixels.
+// The printable area is 687 x 1016 CSS pixels. No unbreakable block is taller than 900 pixels.
 export const DOCUMENT_STYLES = `
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }

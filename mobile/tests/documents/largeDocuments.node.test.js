@@ -11,7 +11,9 @@ import { createInspection } from "./createInspection";
 const DEFECT_COUNT = 1200;
 const PHOTO_COUNT = 1500;
 const PREVIEW_BYTE_COUNT = 60_000;
-const MAX_HTML_BYTES = 25_000_000;
+// Chromium's kMaxLengthOfDataURLString.
+const MAX_DATA_URL_LENGTH = 20 * 1024 * 1024;
+const MAX_HTML_BYTES = (MAX_DATA_URL_LENGTH * 3) / 4;
 
 let inspection;
 let visitId;
@@ -66,7 +68,7 @@ describe.each(["report", "reinspection"])("a %s with 1,500 photos", (type) => {
     ({ parts, printCalls } = await recordPrintCalls(type));
   });
 
-  test("gives no print call more than 25 MB", () => {
+  test("gives no print call more HTML than Android's WebView loads", () => {
     expect(Math.max(...printCalls.map((call) => call.byteCount))).toBeLessThan(MAX_HTML_BYTES);
   });
 
