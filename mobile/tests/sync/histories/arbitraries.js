@@ -1,3 +1,4 @@
+import { intersection } from "es-toolkit";
 import * as fc from "fast-check";
 
 import { TYPED_FIELDS } from "./oracle";
@@ -13,26 +14,30 @@ const CLOCK_SKEWS_MS = [0, -5000, HOUR_MS, -HOUR_MS, 1_000_000 * HOUR_MS];
 const pickWeighted = (...choices) =>
   fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 
-/** Half of the actions go to the chain from project to photo, where deletes and edits collide. */
-function defineAction(type, collections) {
+/** Most actions go to one field, or to the chain from project to photo, so that phones collide. */
+function defineAction(type, collections, contestedWeight) {
   const names = Object.keys(collections);
-  const chainNames = ["defects", "defects", "photos", "rooms", "projects"].filter((name) =>
-    names.includes(name),
+  const chainNames = intersection(["defects", "photos", "rooms", "projects"], names);
+  const defineTarget = (collectionNames, maxIndex) =>
+    fc.record({
+      type: fc.constant(type),
+      collectionName: fc.constantFrom(...collectionNames),
+      recordIndex: fc.nat(maxIndex),
+      fieldIndex: fc.nat(maxIndex),
+    });
+  return pickWeighted(
+    [contestedWeight, defineTarget(["defects"], 0)],
+    [2, defineTarget(chainNames, 1)],
+    [2, defineTarget(names, 2)],
   );
-  return fc.record({
-    type: fc.constant(type),
-    collectionName: fc.oneof(fc.constantFrom(...chainNames), fc.constantFrom(...names)),
-    recordIndex: fc.nat(3),
-    fieldIndex: fc.nat(2),
-  });
 }
 
 const userAction = pickWeighted(
-  [4, defineAction("typeText", TYPED_FIELDS)],
-  [2, defineAction("openEditor", TYPED_FIELDS)],
-  [2, defineAction("setValue", VALUE_FIELDS)],
-  [4, defineAction("createRecord", RECORD_FACTORIES)],
-  [2, defineAction("deleteRecord", RECORD_FACTORIES)],
+  [4, defineAction("typeText", TYPED_FIELDS, 6)],
+  [3, defineAction("openEditor", TYPED_FIELDS, 6)],
+  [2, defineAction("setValue", VALUE_FIELDS, 2)],
+  [4, defineAction("createRecord", RECORD_FACTORIES, 0)],
+  [2, defineAction("deleteRecord", RECORD_FACTORIES, 1)],
   [
     1,
     fc.record({
@@ -56,7 +61,7 @@ const sync = fc.record({
 
 const event = pickWeighted(
   [30, userAction],
-  [18, sync],
+  [24, sync],
   [2, fc.constant({ type: "restart" })],
   [1, fc.constant({ type: "changeEpoch" })],
 );
@@ -66,5 +71,9 @@ export const history = fc.record({
     minLength: PHONE_COUNT,
     maxLength: PHONE_COUNT,
   }),
-  steps: fc.array(fc.tuple(fc.nat(PHONE_COUNT - 1), event), { maxLength: 50, size: "max" }),
+  steps: fc.array(fc.tuple(fc.nat(PHONE_COUNT - 1), event), {
+    minLength: 10,
+    maxLength: 40,
+    size: "max",
+  }),
 });

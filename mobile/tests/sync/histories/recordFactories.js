@@ -2,7 +2,7 @@ import { createDefect } from "../../../database/defects";
 import { deleteQueuedFiles } from "../../../database/fileDeletions";
 import { createFloorPlan } from "../../../database/floorPlans";
 import { insertRecord } from "../../../database/records";
-import { updateColumns } from "../../../database/rows";
+import { selectRow, updateColumns } from "../../../database/rows";
 import { storeNumbers } from "../../../database/storedNumbers";
 import { getOpenVisit, startVisit } from "../../../database/visits";
 import { setVisitNote } from "../../../database/visitResults";
@@ -39,7 +39,9 @@ async function addDocumentExport({ device, database }, { projectId }) {
 
 async function addVisitNote({ database }, defect, oracle) {
   const visit = await getOpenVisit(database, defect.projectId);
-  if (!visit) return;
+  const condition = "defectId = ? AND deleted = 1 AND dirty = 1";
+  // The app refuses to edit a result that this phone has just deleted.
+  if (!visit || (await selectRow(database, "visitResults", condition, [defect.id]))) return;
   await setVisitNote(database, { visitId: visit.id, defectId: defect.id }, oracle.createWord());
 }
 
