@@ -18,18 +18,21 @@ export function getVisitResult(database, key) {
   return getRecord(database, "visitResults", getResultId(key));
 }
 
-/** Stores an empty result for each outstanding defect that `visit` does not cover yet. */
-export async function addMissingResults(transaction, { id: visitId, projectId, ownerId }) {
+/**
+ * Stores an empty result for each outstanding defect that `visit` does not cover yet. Its
+ * `updatedAt` is the visit's start, so it loses a merge with a result recorded on another phone.
+ */
+export async function addMissingResults(transaction, visit) {
+  const { id: visitId, projectId, ownerId, createdAt } = visit;
   const defects = await transaction.getAll(
     `SELECT id, status FROM defects
      WHERE projectId = ? AND status != 'fixed' AND ${IS_LIVE}
        AND id NOT IN (SELECT defectId FROM visitResults WHERE projectId = ? AND visitId = ?)`,
     [projectId, projectId, visitId],
   );
-  const now = transaction.getNow();
   const rows = defects.map(({ id: defectId, status }) => {
     const values = parseValues(visitResultSchema, { visitId, defectId, previousStatus: status });
-    return applyEdit({ id: getResultId(values), ownerId, projectId }, values, now);
+    return applyEdit({ id: getResultId(values), ownerId, projectId }, values, createdAt);
   });
   await upsertRows(transaction, "visitResults", rows);
 }
