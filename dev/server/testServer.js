@@ -13,8 +13,7 @@ async function sendCommand(controlUrl, command, body = {}) {
   return JSON.parse(await text(response));
 }
 
-/** Controls a running test server from any process, such as a Jest or Playwright worker. */
-function connectTestServer(controlUrl) {
+function createServerControls(controlUrl) {
   return {
     /** Resolves to `{ email, password, user, token, tokens }`, with one token per session. */
     createAccount: ({ sessionCount = 1 } = {}) =>
@@ -59,7 +58,7 @@ async function startTestServer({ port, environment = {} } = {}) {
     await exited;
   }
 
-  return { baseUrl, controlUrl, databaseUrl, mediaDirectory, ...connectTestServer(controlUrl), stop };
+  return { baseUrl, databaseUrl, mediaDirectory, ...createServerControls(controlUrl), stop };
 }
 
-module.exports = { connectTestServer, startTestServer };
+module.exports = { startTestServer };

@@ -85,7 +85,7 @@ const getCurrentTimestamp = () => new Date().toISOString();
 
 /** Wraps and migrates `connection`. `getNow` returns an ISO 8601 timestamp. */
 export async function openDatabase({ connection, createId, getNow = getCurrentTimestamp }) {
-  // With synchronous = FULL a commit also survives a dead battery.
+  // With synchronous = FULL a commit also survives a power loss.
   await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
   const database = scopeToOwner(
     { connection, createId, getNow, enqueue: pLimit(1), listeners: new Set() },

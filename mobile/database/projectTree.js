@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit";
 
 import { numberRooms } from "../domain/numbering";
+import { getFloorPlan } from "./floorPlans";
 import { getProject } from "./projects";
 import { getRecord, listRecords } from "./records";
 import { IS_LIVE, JSON_LIST, selectRows } from "./rows";
@@ -44,7 +45,7 @@ export function readProjectTree(database, projectId) {
       project,
       rooms: await readNumberedRooms(reader, projectId, "projectId", projectId),
       visits: await listChildren("visits"),
-      floorPlan: (await listChildren("floorPlans")).at(-1) ?? null,
+      floorPlan: await getFloorPlan(reader, projectId),
       meterReadings: await listChildren("meterReadings"),
       handoverItems: await listChildren("handoverItems"),
     };

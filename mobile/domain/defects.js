@@ -98,8 +98,8 @@ export function compareWithLimit(defect) {
   // A lone maximum bounds a deviation in either direction. A temperature keeps its sign.
   const isDeviation = limitMin === null && limitMax >= 0 && measuredUnit !== "celsius";
   const value = isDeviation ? Math.abs(measuredValue) : measuredValue;
-  const exceeds = (left, right) => (limitExclusive ? left >= right : left > right);
-  if (limitMax !== null && exceeds(value, limitMax)) return "over";
-  if (limitMin !== null && exceeds(limitMin, value)) return "under";
+  const exceedsBound = (left, right) => (limitExclusive ? left >= right : left > right);
+  if (limitMax !== null && exceedsBound(value, limitMax)) return "over";
+  if (limitMin !== null && exceedsBound(limitMin, value)) return "under";
   return "within";
 }

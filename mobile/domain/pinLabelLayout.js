@@ -84,7 +84,7 @@ function sortByDensity(spots, fontSize) {
 }
 
 /** Returns a Map from each of `spots` that can be labeled to its label's center. */
-function placeLabels(spots, planSize, metrics) {
+function positionLabels(spots, planSize, metrics) {
   const { fontSize, labelExtent, spotExtent, leaderExtent, overlapExtent } = metrics;
   const planCenter = { x: planSize.width / 2, y: planSize.height / 2 };
   const planExtent = { x: planCenter.x - labelExtent.x, y: planCenter.y - labelExtent.y };
@@ -136,7 +136,7 @@ function buildPin({ defect, x, y }, center, { labelExtent, fontSize }) {
 /** Spots that get no label are printed on a further copy of the plan. */
 function layoutPages(spots, planSize, metrics) {
   if (spots.length === 0) return [];
-  const centersBySpot = placeLabels(spots, planSize, metrics);
+  const centersBySpot = positionLabels(spots, planSize, metrics);
   const [labeledSpots, remainingSpots] = partition(spots, (spot) => centersBySpot.has(spot));
   return [
     labeledSpots.map((spot) => buildPin(spot, centersBySpot.get(spot), metrics)),

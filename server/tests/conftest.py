@@ -67,22 +67,22 @@ def start_api(environment):
     """Starts another instance of the API on the same database, with overridden variables."""
     with ExitStack() as stack:
 
-        def start(ip_address="testclient", **overrides):
+        def start_instance(ip_address="testclient", **overrides):
             app = create_app(build_settings(environment | overrides))
             return stack.enter_context(TestClient(app, client=(ip_address, 50000)))
 
-        yield start
+        yield start_instance
 
 
 @pytest.fixture
 def deliver_mails(resources, received_mails):
     """Runs the mail job, and returns every mail that the SMTP sink has received."""
 
-    def deliver():
+    def run_mail_job():
         send_pending_mail(resources)
         return received_mails
 
-    return deliver
+    return run_mail_job
 
 
 @pytest.fixture

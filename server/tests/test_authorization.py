@@ -37,7 +37,7 @@ RESOURCE_OPERATIONS = [
 def send_as_other_account(other_account_phone, inspection, share):
     """Sends a valid request that names the first account's records."""
 
-    def send(method, path):
+    def send_request(method, path):
         record_id = inspection.project["id"]
         bodies = {
             "/account": {"displayName": "Another name"},
@@ -52,7 +52,7 @@ def send_as_other_account(other_account_phone, inspection, share):
         url = path.format(id=record_id, shareId=share["id"])
         return other_account_phone.send_request(method, url, **options)
 
-    return send
+    return send_request
 
 
 @pytest.mark.parametrize(("method", "path"), PROTECTED_OPERATIONS)

@@ -47,7 +47,9 @@ def run_api(environment: Mapping[str, str]) -> Iterator[Process]:
 
 def run_worker(environment: Mapping[str, str]) -> AbstractContextManager[Process]:
     arguments = ["celery", "--app=keyday.tasks", "--quiet", "worker", "--beat", "--pool=solo"]
-    return _run_module(arguments, environment)
+    # In a CI container the worker runs as root, and Celery would warn at every start.
+    warning_filter = "ignore:You're running the worker with superuser privileges"
+    return _run_module(arguments, {"PYTHONWARNINGS": warning_filter, **environment})
 
 
 def stop_process(process: Process) -> None:

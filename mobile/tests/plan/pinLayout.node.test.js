@@ -26,7 +26,7 @@ function countPairs(pins, predicate) {
   ).length;
 }
 
-function boxesOverlap(first, second) {
+function hasOverlap(first, second) {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -36,7 +36,7 @@ function boxesOverlap(first, second) {
 }
 
 function containsPoint(box, { x, y }, margin = 0) {
-  return boxesOverlap(box, { x: x - margin, y: y - margin, width: 2 * margin, height: 2 * margin });
+  return hasOverlap(box, { x: x - margin, y: y - margin, width: 2 * margin, height: 2 * margin });
 }
 
 describe.each([
@@ -60,9 +60,7 @@ describe.each([
   });
 
   test("have labels that do not overlap", () => {
-    expect(countCollisions((first, second) => boxesOverlap(first.labelBox, second.labelBox))).toBe(
-      0,
-    );
+    expect(countCollisions((first, second) => hasOverlap(first.labelBox, second.labelBox))).toBe(0);
   });
 
   test("have labels that cover no spot", () => {

@@ -61,7 +61,7 @@ def test_photo_restored_after_the_purge_is_uploaded_again(resources, inspection,
     assert phone.send_download("photos", inspection.photo).content == PHOTO_CONTENT
 
 
-def test_file_uploaded_to_a_tombstone_comes_back_with_it(inspection, phone, tablet):
+def test_file_uploaded_to_a_tombstone_is_restored_with_it(inspection, phone, tablet):
     photo = build_photo(inspection.defect)
     tablet.push_batch(photos=[build_creation(photo)])
     phone.push_batch(photos=[build_deletion(photo)])

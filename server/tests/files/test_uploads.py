@@ -16,12 +16,12 @@ for_each_file_type = pytest.mark.parametrize("record_type", FILE_TYPES)
 def push_file_record(inspection, phone):
     """Pushes a new record that has no file yet."""
 
-    def push(record_type):
+    def push_record(record_type):
         record = inspection.records[record_type] | build_record()
         phone.push_batch(**{record_type: [build_creation(record)]})
         return record
 
-    return push
+    return push_record
 
 
 @pytest.fixture

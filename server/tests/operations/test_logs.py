@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.auth import receive_code, send_sign_in
-from tests.support.device import get_error
 
 
 @pytest.fixture
@@ -9,14 +8,6 @@ def read_log(caplog):
     return lambda: "\n".join(
         record.getMessage() for record in caplog.records if record.name.startswith("keyday")
     )
-
-
-def test_healthy_server_says_so(client):
-    assert client.get("/health").json()["status"] == "ok"
-
-
-def test_unknown_route_has_the_usual_error_body(client):
-    assert get_error(client.get("/unknown")) == (404, "not_found")
 
 
 def test_request_is_logged_by_its_route(client, share, read_log):

@@ -9,11 +9,11 @@ from tests.support.device import get_error
 
 @pytest.fixture
 def run_change_epoch(monkeypatch, exported_environment):
-    def run(*arguments):
+    def run_command(*arguments):
         monkeypatch.setattr("sys.argv", ["keyday-change-epoch", *arguments])
         change_epoch.main()
 
-    return run
+    return run_command
 
 
 @pytest.fixture

@@ -16,12 +16,12 @@ from tests.support.inspection import FILE_CONTENTS
 def push_concurrently(request, phone, tablet):
     """Pushes two batches that were made without knowledge of each other."""
 
-    def push(deletion, **edit):
+    def push_batches(deletion, **edit):
         pushes = [(phone, deletion), (tablet, edit)]
         for device, batch in pushes if request.param == "delete arrives first" else pushes[::-1]:
             device.push_batch(**batch)
 
-    return push
+    return push_batches
 
 
 def list_live_types(device, inspection):
@@ -71,7 +71,7 @@ def test_delete_wins_over_an_edit_that_the_device_had_seen(inspection, phone, ta
     assert tablet.is_deleted(inspection.defect)
 
 
-def test_edited_defect_comes_back_with_its_photo_file(inspection, phone, push_concurrently):
+def test_edited_defect_is_restored_with_its_photo_file(inspection, phone, push_concurrently):
     edit = build_edit(inspection.defect, minute=-600, comment="Wide")
 
     push_concurrently(inspection.build_defect_deletion(), defects=[edit])
@@ -125,7 +125,7 @@ def test_numbering_restores_nothing(inspection, phone, push_concurrently):
 
 
 @pytest.mark.parametrize("edit_index", range(4))
-def test_photo_comes_back_when_the_delete_is_split_over_batches(inspection, phone, edit_index):
+def test_photo_is_restored_when_the_delete_is_split_over_batches(inspection, phone, edit_index):
     batches = [{name: changes} for name, changes in inspection.build_defect_deletion().items()]
     batches.insert(edit_index, UNSEEN_EDITS["comment"](inspection))
 
@@ -135,7 +135,7 @@ def test_photo_comes_back_when_the_delete_is_split_over_batches(inspection, phon
     assert not phone.is_deleted(inspection.photo)
 
 
-def test_photo_comes_back_from_a_split_delete_with_a_fast_clock(inspection, phone, tablet):
+def test_photo_is_restored_from_a_split_delete_with_a_fast_clock(inspection, phone, tablet):
     minute_in_the_next_century = 60_000_000
     for name, changes in inspection.build_defect_deletion(minute_in_the_next_century).items():
         phone.push_batch(**{name: changes})
@@ -145,7 +145,7 @@ def test_photo_comes_back_from_a_split_delete_with_a_fast_clock(inspection, phon
     assert not phone.is_deleted(inspection.photo)
 
 
-def test_photo_comes_back_after_two_devices_deleted_the_defect(inspection, phone, tablet):
+def test_photo_is_restored_after_two_devices_deleted_the_defect(inspection, phone, tablet):
     phone.push_batch(photos=[build_deletion(inspection.photo, 1)])
     tablet.push_batch(**inspection.build_defect_deletion(2))
     phone.push_batch(defects=[build_deletion(inspection.defect, 1)])

@@ -8,7 +8,7 @@ export function createFakeDatabaseFile(device) {
   async function openConnection() {
     const ownerProcessId = processId;
 
-    async function execute(operation) {
+    async function executeOperation(operation) {
       // Code of a terminated app never gets past its next statement.
       if (ownerProcessId !== processId) return new Promise(() => {});
       try {
@@ -30,10 +30,11 @@ export function createFakeDatabaseFile(device) {
     }
 
     return {
-      execAsync: (sql) => execute(() => sqlite.exec(sql)),
-      runAsync: (sql, ...parameters) => execute(() => runStatement(sql, parameters)),
-      getAllAsync: (sql, ...parameters) => execute(() => selectRows(sql, parameters)),
-      getFirstAsync: (sql, ...parameters) => execute(() => selectRows(sql, parameters)[0] ?? null),
+      execAsync: (sql) => executeOperation(() => sqlite.exec(sql)),
+      runAsync: (sql, ...parameters) => executeOperation(() => runStatement(sql, parameters)),
+      getAllAsync: (sql, ...parameters) => executeOperation(() => selectRows(sql, parameters)),
+      getFirstAsync: (sql, ...parameters) =>
+        executeOperation(() => selectRows(sql, parameters)[0] ?? null),
     };
   }
 
