@@ -12,12 +12,12 @@ const SAVE_DELAY_MS = 300;
 
 /**
  * Binds a TextField to a text or number field of `record` and returns its props. Valid text is
- * saved after a pause in typing, on blur, on unmount and when the app leaves the foreground. Text
- * that cannot be saved stays in the field with its error, and leaving the page asks first.
+ * saved after a pause in typing, on blur, on unmount and when the app state changes. Text that
+ * cannot be saved stays in the field with its error, and leaving the page asks first.
  *
- * `extraChanges` are saved together with the field.
+ * `translatedText` is shown instead of the stored value until the user types.
  */
-export function useAutosavedField(collectionName, record, fieldName, extraChanges = {}) {
+export function useAutosavedField(collectionName, record, fieldName, { translatedText } = {}) {
   const { t, i18n } = useTranslation("errors");
   const database = useDatabase();
   const { showError } = useToast();
@@ -38,7 +38,7 @@ export function useAutosavedField(collectionName, record, fieldName, extraChange
     const savingDraft = unsavedDraftRef.current;
     if (savingDraft === null) return;
     const seenValue = seenValueRef.current;
-    const changes = { ...extraChanges, [fieldName]: savingDraft.value };
+    const changes = { [fieldName]: savingDraft.value };
     const updateDraft = (values) =>
       setDraft((current) => (current === savingDraft ? { ...current, ...values } : current));
 
@@ -63,13 +63,14 @@ export function useAutosavedField(collectionName, record, fieldName, extraChange
     setDraft(nextDraft);
   }
 
-  function handleBlur() {
-    // Queues the text again if its last save failed.
+  function saveOrRetryDraft() {
     if (draft?.errorCode) handleChangeText(draft.text);
     saveDraft();
   }
 
   const flushDraft = useEffectEvent(saveDraft);
+  // The user frees storage outside the app, so returning to it retries a failed save.
+  const handleAppStateChange = useEffectEvent(saveOrRetryDraft);
 
   useEffect(() => {
     if (unsavedDraftRef.current === null) return undefined;
@@ -78,7 +79,7 @@ export function useAutosavedField(collectionName, record, fieldName, extraChange
   }, [draft]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", () => flushDraft());
+    const subscription = AppState.addEventListener("change", () => handleAppStateChange());
     return () => {
       subscription.remove();
       flushDraft();
@@ -90,9 +91,9 @@ export function useAutosavedField(collectionName, record, fieldName, extraChange
   const storedText =
     typeof storedValue === "string" ? storedValue : formatDecimal(storedValue, i18n.language);
   return {
-    value: draft?.text ?? storedText,
+    value: draft?.text ?? translatedText ?? storedText,
     error: draft?.errorCode && t([draft.errorCode, "unexpected"]),
     onChangeText: handleChangeText,
-    onBlur: handleBlur,
+    onBlur: saveOrRetryDraft,
   };
 }

@@ -19,8 +19,8 @@ export default function DefectForm({ project, defect, photoUsage }) {
   const { t, i18n } = useTranslation("inspection");
   const { updateDefect, changeStatus } = useDefectActions();
 
-  const translatedDefect = { ...defect, text: getDefectText(defect, i18n.language) };
-  const textField = useAutosavedField("defects", translatedDefect, "text");
+  const translatedText = getDefectText(defect, i18n.language);
+  const textField = useAutosavedField("defects", defect, "text", { translatedText });
   const measuredField = useAutosavedField("defects", defect, "measuredValue");
   const locationField = useAutosavedField("defects", defect, "locationNote");
   const commentField = useAutosavedField("defects", defect, "comment");
