@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useSelector } from "react-redux";
 
+import { useAccountKey } from "../hooks/useAccountKey";
 import CameraPage from "../pages/CameraPage";
 import CatalogSearchPage from "../pages/CatalogSearchPage";
 import CompanyProfilePage from "../pages/CompanyProfilePage";
@@ -37,6 +38,7 @@ const FULL_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false };
 
 export default function RootStack() {
   const isOnboarded = useSelector((state) => state.session.isOnboarded);
+  const accountKey = useAccountKey();
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? "Tabs" : "SignIn"}
@@ -44,34 +46,45 @@ export default function RootStack() {
     >
       <Stack.Screen name="SignIn" component={SignInPage} />
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="ProjectForm" component={ProjectFormPage} />
-      <Stack.Screen name="Project" component={ProjectPage} />
-      <Stack.Screen name="ReorderRooms" component={ReorderRoomsPage} />
-      <Stack.Screen name="Guide" component={GuidePage} />
-      <Stack.Screen name="RoomInspection" component={RoomInspectionPage} />
-      <Stack.Screen name="CatalogSearch" component={CatalogSearchPage} />
-      <Stack.Screen name="Camera" component={CameraPage} options={FULL_SCREEN_OPTIONS} />
-      <Stack.Screen name="DefectDetail" component={DefectDetailPage} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerPage} options={FULL_SCREEN_OPTIONS} />
-      <Stack.Screen name="PhotoMarkup" component={PhotoMarkupPage} options={FULL_SCREEN_OPTIONS} />
-      <Stack.Screen name="DefectList" component={DefectListPage} />
-      <Stack.Screen name="MyDefects" component={MyDefectsPage} />
-      <Stack.Screen name="FloorPlan" component={FloorPlanPage} />
-      <Stack.Screen name="Visits" component={VisitsPage} />
-      <Stack.Screen name="Reinspection" component={ReinspectionPage} />
-      <Stack.Screen name="Documents" component={DocumentsPage} />
-      <Stack.Screen name="DocumentPreview" component={DocumentPreviewPage} />
-      <Stack.Screen name="DocumentHistory" component={DocumentHistoryPage} />
-      <Stack.Screen name="HandoverDetails" component={HandoverDetailsPage} />
-      <Stack.Screen name="Signature" component={SignaturePage} options={FULL_SCREEN_OPTIONS} />
-      <Stack.Screen name="CompanyProfile" component={CompanyProfilePage} />
-      <Stack.Screen name="ConflictReview" component={ConflictReviewPage} />
-      <Stack.Screen name="ShareProject" component={ShareProjectPage} />
-      <Stack.Screen
-        name="ShareImport"
-        component={ShareImportPage}
-        getId={({ params }) => params.shareId}
-      />
+      {/* A new key closes the pages that the previous account left open under Sign-in. */}
+      <Stack.Group navigationKey={accountKey}>
+        <Stack.Screen name="ProjectForm" component={ProjectFormPage} />
+        <Stack.Screen name="Project" component={ProjectPage} />
+        <Stack.Screen name="ReorderRooms" component={ReorderRoomsPage} />
+        <Stack.Screen name="Guide" component={GuidePage} />
+        <Stack.Screen name="RoomInspection" component={RoomInspectionPage} />
+        <Stack.Screen name="CatalogSearch" component={CatalogSearchPage} />
+        <Stack.Screen name="Camera" component={CameraPage} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen name="DefectDetail" component={DefectDetailPage} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerPage}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="PhotoMarkup"
+          component={PhotoMarkupPage}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen name="DefectList" component={DefectListPage} />
+        <Stack.Screen name="MyDefects" component={MyDefectsPage} />
+        <Stack.Screen name="FloorPlan" component={FloorPlanPage} />
+        <Stack.Screen name="Visits" component={VisitsPage} />
+        <Stack.Screen name="Reinspection" component={ReinspectionPage} />
+        <Stack.Screen name="Documents" component={DocumentsPage} />
+        <Stack.Screen name="DocumentPreview" component={DocumentPreviewPage} />
+        <Stack.Screen name="DocumentHistory" component={DocumentHistoryPage} />
+        <Stack.Screen name="HandoverDetails" component={HandoverDetailsPage} />
+        <Stack.Screen name="Signature" component={SignaturePage} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen name="CompanyProfile" component={CompanyProfilePage} />
+        <Stack.Screen name="ConflictReview" component={ConflictReviewPage} />
+        <Stack.Screen name="ShareProject" component={ShareProjectPage} />
+        <Stack.Screen
+          name="ShareImport"
+          component={ShareImportPage}
+          getId={({ params }) => params.shareId}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
