@@ -8,6 +8,7 @@ import { sizes, spacing } from "../../styles/tokens";
 import Button from "../ui/Button";
 import TextField from "../ui/TextField";
 import ComparisonChip from "./ComparisonChip";
+import { getMeasurementKeyboardType } from "./measurementKeyboard";
 import ReferenceNote from "./ReferenceNote";
 import ReferenceSheet from "./ReferenceSheet";
 
@@ -25,8 +26,7 @@ export default function MeasurementField({ project, defect, field }) {
         <TextField
           label={t("fields.measured")}
           placeholder={t("fields.measuredPlaceholder")}
-          // The decimal keypad of iOS has no minus sign.
-          keyboardType={defect.measuredUnit === "celsius" ? "numbers-and-punctuation" : "numeric"}
+          keyboardType={getMeasurementKeyboardType(defect.measuredUnit)}
           suffix={getUnitLabel(defect.measuredUnit, i18n.language)}
           trailing={!field.error && <ComparisonChip defect={defect} style={styles.chip} />}
           inputStyle={styles.input}

@@ -1,3 +1,4 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,11 +12,13 @@ import FilterChips from "../ui/FilterChips";
 import FormField from "../ui/FormField";
 import FormTextField from "../ui/FormTextField";
 import Sheet from "../ui/Sheet";
+import { getMeasurementKeyboardType } from "./measurementKeyboard";
 
 export default function ReferenceSheet({ project, defect, onClose }) {
   const { t, i18n } = useTranslation("inspection");
   const { control, hasChanges, submitForm, isSaving, canRestore, restoreReference } =
     useReferenceForm({ project, defect, onSaved: onClose });
+  const unitId = useWatch({ control, name: "measuredUnit" });
   const unitOptions = [
     { value: "", label: t("reference.noUnit") },
     ...UNIT_IDS.map((value) => ({ value, label: getUnitLabel(value, i18n.language) })),
@@ -47,7 +50,7 @@ export default function ReferenceSheet({ project, defect, onClose }) {
             name={name}
             label={t(`reference.${name}`)}
             placeholder={t("common:notSet")}
-            inputMode="decimal"
+            keyboardType={getMeasurementKeyboardType(unitId)}
             style={styles.limitField}
           />
         ))}

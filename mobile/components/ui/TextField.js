@@ -1,4 +1,5 @@
 import { use, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { InsideSheetContext } from "../../context/SheetContext";
@@ -32,6 +33,7 @@ export default function TextField({
   inputStyle,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const Input = use(InsideSheetContext) ? SheetInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(value);
@@ -67,6 +69,8 @@ export default function TextField({
           editable={!readOnly}
           placeholderTextColor={colors.placeholder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // The number pads of iOS have no return key, and get a button only if it has a label.
+          inputAccessoryViewButtonLabel={t("actions.done")}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[fieldStyles.input, multiline && styles.multilineInput, inputStyle]}
