@@ -28,6 +28,8 @@ export async function createFileStore() {
     createTemporaryCopy: async (path, fileName) => createNamedUri(await readBlob(path), fileName),
     createTemporaryTextFile: async (fileName, text) => createNamedUri(new Blob([text]), fileName),
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    // The browser releases object URLs when the page unloads.
+    deleteSharedFiles: async () => {},
 
     async importFile(sourceUri, path) {
       await writeBlob(path, await fetchBlob(sourceUri));

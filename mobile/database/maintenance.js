@@ -8,6 +8,7 @@ import { deleteQueuedFiles } from "./fileDeletions";
  * screen, without waiting for it. It runs every step and then throws the first failure.
  */
 export async function cleanUpStorage(database, deviceServices) {
+  await deviceServices.fileStore.deleteSharedFiles();
   const captureErrors = await recoverPendingCaptures(database, deviceServices);
   await deleteQueuedFiles(database, deviceServices.fileStore);
   await purgeDeletedProjects(database);

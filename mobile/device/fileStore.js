@@ -81,9 +81,18 @@ export function createTemporaryTextFile(fileName, text) {
   return createTemporaryFile(fileName, (file) => file.write(text));
 }
 
+/** Deletes the files of `createTemporaryCopy` and `createTemporaryTextFile`. */
+export async function deleteSharedFiles() {
+  deleteIfExists(getSharedDirectory());
+}
+
+function getSharedDirectory() {
+  return new Directory(Paths.cache, "shared");
+}
+
 function createTemporaryFile(fileName, writeContent) {
   return writeWithStorageCheck(async () => {
-    const directory = new Directory(Paths.cache, "shared", randomUUID());
+    const directory = new Directory(getSharedDirectory(), randomUUID());
     createDirectory(directory);
     const file = new File(directory, fileName.replace(URI_RESERVED_CHARACTERS, "_"));
     await writeContent(file);

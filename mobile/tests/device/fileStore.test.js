@@ -130,3 +130,11 @@ describe("createTemporaryTextFile", () => {
     expect(uri).toMatch(/^[\w%/:.-]+$/);
   });
 });
+
+test("deleteSharedFiles removes a file that was made for the share sheet", async () => {
+  const uri = await fileStore.createTemporaryTextFile("Flat 12.csv", "text");
+
+  await fileStore.deleteSharedFiles();
+
+  expect(new File(uri).exists).toBe(false);
+});

@@ -36,6 +36,7 @@ export function createFakeFileStore(device) {
     async createTemporaryCopy(path, fileName) {
       return writeTemporaryFile(device, fileName, readFile(device, getUri(path)));
     },
+    deleteSharedFiles: async () => {},
     async createTemporaryTextFile(fileName, text) {
       return writeTemporaryFile(device, fileName, Buffer.from(text));
     },
