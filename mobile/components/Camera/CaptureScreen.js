@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useBackButton } from "../../hooks/useBackButton";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { colors, radii } from "../../styles/tokens";
@@ -79,8 +78,6 @@ export default function CaptureScreen({
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
-
-  useBackButton(handleClose, isFocused);
 
   const headerProps = { title, subtitle, closable: true, scroll: false, onBack: handleClose };
   const galleryButton = remainingCount > 0 && (

@@ -1,14 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useBackButton } from "../../hooks/useBackButton";
 import { colors, contentColumn, sizes, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
+/** `onBack` replaces going back, for the header's button and for Android's back button. */
 export default function ScreenHeader({ title, subtitle, actions, dark, closable, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+
+  useBackButton(onBack, isFocused && Boolean(onBack));
   return (
     <View style={styles.header}>
       <IconButton
