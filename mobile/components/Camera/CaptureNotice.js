@@ -1,20 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { colors, iconSizes, radii, spacing, tones } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 
 export default function CaptureNotice({ tone = "neutral", icon, text }) {
+  useAnnouncement(text);
+
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} size={iconSizes.sm} color={colors.white} />}
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondaryStrong"
-        color={colors.white}
-        style={styles.text}
-      >
+      <AppText role="alert" variant="secondaryStrong" color={colors.white} style={styles.text}>
         {text}
       </AppText>
     </View>

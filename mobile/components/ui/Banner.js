@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { radii, sizes, spacing, tones } from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -26,10 +27,10 @@ export default function Banner({
 }) {
   const { text, background } = tones[tone];
   const Container = onPress ? Touchable : View;
-  const buttonProps = onPress && {
-    onPress,
-    "aria-label": [title, message].filter(Boolean).join(", "),
-  };
+  const fullText = [title, message].filter(Boolean).join(", ");
+  const buttonProps = onPress && { onPress, "aria-label": fullText };
+
+  useAnnouncement(containerProps.role === "alert" ? fullText : null);
   return (
     <Container
       style={[styles.banner, { backgroundColor: background }, style]}

@@ -1,23 +1,20 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { colors, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
 import SectionLabel from "./SectionLabel";
 
 /** The frame of a form control: its label above, and its error or hint below. */
 export default function Field({ label, hideLabel = false, error, hint, children, style }) {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <SectionLabel>{label}</SectionLabel>}
       {children}
       {Boolean(error) && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color={colors.danger}
-          style={styles.note}
-        >
+        <AppText role="alert" variant="caption" color={colors.danger} style={styles.note}>
           {error}
         </AppText>
       )}

@@ -56,6 +56,9 @@ export default function SheetPanel({
       <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={styles.backdrop} />
       <BottomSheet
         accessible={false}
+        // TalkBack would otherwise stop on an untranslated "Bottom Sheet" slider.
+        accessibilityLabel={null}
+        accessibilityRole={null}
         enablePanDownToClose={swipeToClose && !hasUnsavedChanges}
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.lg}
