@@ -17,7 +17,6 @@ export const fieldStyles = StyleSheet.create({
   },
   focusedBox: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.dangerIcon, boxShadow: `inset 0 0 0 1px ${colors.dangerIcon}` },
-  readOnlyBox: { opacity: 1, borderColor: colors.divider },
   // No lineHeight: iOS misplaces the text of a single-line input that has one.
   input: {
     flex: 1,

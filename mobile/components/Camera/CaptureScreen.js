@@ -1,18 +1,17 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
-import { colors, radii } from "../../styles/tokens";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
-import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import CameraPermissionNotice from "./CameraPermissionNotice";
 import CaptureControls from "./CaptureControls";
+import TorchButton from "./TorchButton";
 import Viewfinder from "./Viewfinder";
 
 /**
@@ -119,17 +118,7 @@ export default function CaptureScreen({
     );
   }
 
-  const torchButton = (
-    <IconButton
-      role="switch"
-      aria-checked={isTorchOn}
-      icon={isTorchOn ? "flashlight" : "flashlight-outline"}
-      label={t("camera.torch")}
-      color={isTorchOn ? colors.black : colors.white}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-      style={isTorchOn && styles.activeTorch}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
 
   return (
     <Screen {...headerProps} dark actions={torchButton}>
@@ -153,7 +142,3 @@ export default function CaptureScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  activeTorch: { borderRadius: radii.round, backgroundColor: colors.warningTint },
-});

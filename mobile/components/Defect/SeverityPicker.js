@@ -4,7 +4,7 @@ import { getSeverityGuide } from "../../catalog/guides";
 import SegmentedControl from "../ui/SegmentedControl";
 
 /** Unless `compact`, it has a label and says what the chosen severity means. */
-export default function SeverityPicker({ value, onChange, compact = false, disabled }) {
+export default function SeverityPicker({ value, onChange, compact = false }) {
   const { t, i18n } = useTranslation("inspection");
   const guides = getSeverityGuide(i18n.language);
   return (
@@ -18,7 +18,7 @@ export default function SeverityPicker({ value, onChange, compact = false, disab
         tone: severity,
       }))}
       value={value}
-      disabled={disabled}
+
       onChange={onChange}
     />
   );

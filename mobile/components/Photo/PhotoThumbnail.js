@@ -12,7 +12,7 @@ import Touchable from "../ui/Touchable";
  * Shows the preview file of `photo` with its markup, or a placeholder. It never decodes the
  * full-size file. `size` makes it square, and `onPress` makes it a button named `label`.
  */
-export default function PhotoThumbnail({ photo, size, fit = "cover", label, onPress, style }) {
+export default function PhotoThumbnail({ photo, size, label, onPress, style }) {
   const { t } = useTranslation("photos");
   const { fileStore } = useDeviceServices();
   const isMissing = photo?.localPath === null;
@@ -39,7 +39,7 @@ export default function PhotoThumbnail({ photo, size, fit = "cover", label, onPr
             testID="photo-preview"
             source={{ uri: fileStore.getUri(photo.previewPath) }}
             recyclingKey={photo.id}
-            contentFit={fit}
+            contentFit="cover"
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />
@@ -47,7 +47,7 @@ export default function PhotoThumbnail({ photo, size, fit = "cover", label, onPr
             shapes={photo.markup}
             width={photo.width}
             height={photo.height}
-            fit={fit}
+            fit="cover"
           />
         </>
       ) : (

@@ -31,15 +31,15 @@ export default function VisitMenu({ visit, onFinish }) {
     if (isConfirmed && (await deleteVisit(visit.id))) navigation.goBack();
   }
 
-  const changeDate = {
+  const dateAction = {
     icon: "calendar-outline",
     label: t("changeDate"),
     onPress: () => setOpenSheet("date"),
   };
-  const finishOrReopen = visit.isOpen
+  const statusAction = visit.isOpen
     ? { icon: "checkmark-done", label: t("finish.action"), onPress: onFinish }
     : { icon: "create-outline", label: t("reopen"), onPress: () => reopenVisit(visit.id) };
-  const remove = {
+  const deleteAction = {
     icon: "trash-outline",
     label: t("delete.action"),
     destructive: true,
@@ -56,7 +56,7 @@ export default function VisitMenu({ visit, onFinish }) {
       <ActionSheet
         visible={openSheet === "menu"}
         title={t("visitTitle", { number: visit.number })}
-        actions={visit.isLatest ? [finishOrReopen, changeDate, remove] : [changeDate]}
+        actions={visit.isLatest ? [statusAction, dateAction, deleteAction] : [dateAction]}
         onClose={closeSheet}
       />
       {openSheet === "date" && (

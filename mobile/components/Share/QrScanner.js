@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 
 import { parseShareLink } from "../../domain/shareCodes";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
-import { colors, durationsMs, radii, spacing } from "../../styles/tokens";
+import { colors, durationsMs, spacing } from "../../styles/tokens";
 import CaptureNotice from "../Camera/CaptureNotice";
-import IconButton from "../ui/IconButton";
+import TorchButton from "../Camera/TorchButton";
 import ScanFrame from "./ScanFrame";
 
 /** Fills its parent with the camera and calls `onShareId` once. Unmount it to release the camera. */
@@ -49,15 +49,7 @@ export default function QrScanner({ onShareId, onError }) {
           <CaptureNotice tone="warning" icon="alert-circle" text={t("foreignCode.title")} />
         </View>
       )}
-      <IconButton
-        role="switch"
-        aria-checked={isTorchOn}
-        icon={isTorchOn ? "flashlight" : "flashlight-outline"}
-        label={t("photos:camera.torch")}
-        color={isTorchOn ? colors.black : colors.white}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={[styles.torch, isTorchOn && styles.activeTorch]}
-      />
+      <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} style={styles.torch} />
     </>
   );
 }
@@ -68,8 +60,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: spacing.md,
     bottom: spacing.md,
-    borderRadius: radii.round,
     backgroundColor: colors.text,
   },
-  activeTorch: { backgroundColor: colors.warningTint },
 });

@@ -25,14 +25,15 @@ export default function SignaturesSection({ source, language }) {
   }
 
   function renderRow(party) {
-    const findOwn = (candidates) => candidates.find((candidate) => candidate.party === party);
-    const signature = findOwn(signatures);
+    const findPartySignature = (candidates) =>
+      candidates.find((candidate) => candidate.party === party);
+    const signature = findPartySignature(signatures);
     return (
       <SignatureRow
         key={party}
         party={party}
         signature={signature}
-        outdatedSignature={findOwn(outdatedSignatures)}
+        outdatedSignature={findPartySignature(outdatedSignatures)}
         onPress={() => (signature ? setSelectedSignature(signature) : handleSign(party))}
       />
     );

@@ -7,7 +7,7 @@ import Sheet from "./Sheet";
  * A menu of `actions` ({ label, icon, onPress, description?, destructive?, disabled? }).
  * It closes before it calls the chosen action.
  */
-export default function ActionSheet({ visible, title, subtitle, actions, onClose, children }) {
+export default function ActionSheet({ visible, title, subtitle, actions, onClose }) {
   function handlePress(action) {
     onClose();
     action.onPress();
@@ -15,7 +15,6 @@ export default function ActionSheet({ visible, title, subtitle, actions, onClose
 
   return (
     <Sheet visible={visible} title={title} subtitle={subtitle} padded={false} onClose={onClose}>
-      {children}
       <View>
         {actions.map((action) => (
           <ListRow

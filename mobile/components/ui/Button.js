@@ -18,7 +18,6 @@ const CONTENT_COLORS = {
 export default function Button({
   label,
   icon,
-  trailing,
   variant = "primary",
   compact = false,
   busy = false,
@@ -51,7 +50,6 @@ export default function Button({
       >
         {label}
       </AppText>
-      {trailing}
     </Touchable>
   );
 }

@@ -13,21 +13,12 @@ import IconButton from "./IconButton";
 import Touchable from "./Touchable";
 
 /** `value` is a local YYYY-MM-DD string, or null when the field is `clearable`. */
-export default function DateField({
-  label,
-  value,
-  onChange,
-  error,
-  hint,
-  clearable = false,
-  disabled = false,
-  style,
-}) {
+export default function DateField({ label, value, onChange, clearable = false }) {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useDeviceServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const displayedText = value ? formatDate(value, i18n.language) : t("notSet");
-  const canClear = clearable && Boolean(value) && !disabled;
+  const canClear = clearable && Boolean(value);
 
   function handleOpen() {
     Keyboard.dismiss();
@@ -40,18 +31,12 @@ export default function DateField({
   }
 
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label}>
       <View style={styles.control}>
         <Touchable
           aria-label={`${label}, ${displayedText}`}
-          disabled={disabled}
           onPress={handleOpen}
-          style={[
-            fieldStyles.box,
-            canClear && styles.clearableBox,
-            Boolean(error) && fieldStyles.invalidBox,
-            disabled && fieldStyles.readOnlyBox,
-          ]}
+          style={[fieldStyles.box, canClear && styles.clearableBox]}
         >
           <Icon name="calendar-outline" />
           <AppText muted={!value} style={fieldStyles.value}>

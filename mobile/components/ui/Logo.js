@@ -2,9 +2,9 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { colors, sizes } from "../../styles/tokens";
 
-export default function Logo({ size = sizes.logo }) {
+export default function Logo() {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 44 44">
+    <Svg aria-hidden width={sizes.logo} height={sizes.logo} viewBox="0 0 44 44">
       <Rect width={44} height={44} rx={10} fill={colors.primary} />
       <Path
         d="M22 9.5 34 18.5V34H10V18.5Z"

@@ -6,22 +6,14 @@ import ListRow from "./ListRow";
 import Sheet from "./Sheet";
 
 /** A sheet with a single choice among `options` ({ value, label, description?, disabled? }). */
-export default function OptionSheet({
-  visible,
-  title,
-  subtitle,
-  options,
-  value,
-  onChange,
-  onClose,
-}) {
+export default function OptionSheet({ visible, title, options, value, onChange, onClose }) {
   function handleSelect(option) {
     onClose();
     onChange(option.value);
   }
 
   return (
-    <Sheet visible={visible} title={title} subtitle={subtitle} padded={false} onClose={onClose}>
+    <Sheet visible={visible} title={title} padded={false} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {options.map((option) => {
           const isSelected = option.value === value;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../styles/tokens";
 
 /** `progress` is a fraction from 0 to 1. */
-export default function ProgressBar({ progress, label, color = colors.primary, style }) {
+export default function ProgressBar({ progress, label, color = colors.primary }) {
   const percent = Math.round(progress * 100);
   return (
     <View
@@ -13,7 +13,7 @@ export default function ProgressBar({ progress, label, color = colors.primary, s
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color }]} />
     </View>

@@ -5,9 +5,9 @@ import Button from "./Button";
 import SectionLabel from "./SectionLabel";
 
 /** A titled block of a page, with an optional text action opposite the title. */
-export default function Section({ title, actionLabel, onAction, children, style }) {
+export default function Section({ title, actionLabel, onAction, children }) {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <View style={styles.header}>
         <SectionLabel role="heading" style={styles.title}>
           {title}

@@ -13,7 +13,6 @@ export default function SegmentedControl({
   options,
   value,
   onChange,
-  disabled = false,
 }) {
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint}>
@@ -27,9 +26,8 @@ export default function SegmentedControl({
               role="radio"
               aria-checked={isSelected}
               aria-label={option.label}
-              disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.target, isSelected && styles.selectedTarget]}
+              style={styles.target}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                 <AppText
@@ -56,8 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   target: { flexGrow: 1, maxWidth: "100%", minHeight: sizes.touchTarget, padding: spacing.xs },
-  // The selected value stays legible in a disabled control.
-  selectedTarget: { opacity: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

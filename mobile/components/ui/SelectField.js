@@ -9,37 +9,18 @@ import OptionSheet from "./OptionSheet";
 import Touchable from "./Touchable";
 
 /** A field that opens a sheet of `options` ({ value, label, description?, disabled? }). */
-export default function SelectField({
-  label,
-  hideLabel,
-  placeholder = "",
-  options,
-  value,
-  onChange,
-  error,
-  hint,
-  disabled = false,
-  style,
-}) {
+export default function SelectField({ label, options, value, onChange, hint }) {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
-  const displayedText = selectedOption?.label ?? placeholder;
+  const displayedText = options.find((option) => option.value === value)?.label ?? "";
   return (
-    <Field label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
+    <Field label={label} hint={hint}>
       <Touchable
         aria-label={`${label}, ${displayedText}`}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
-        style={[
-          fieldStyles.box,
-          Boolean(error) && fieldStyles.invalidBox,
-          disabled && fieldStyles.readOnlyBox,
-        ]}
+        style={fieldStyles.box}
       >
-        <AppText muted={!selectedOption} style={fieldStyles.value}>
-          {displayedText}
-        </AppText>
-        {!disabled && <Icon name="chevron-down" color={colors.text} />}
+        <AppText style={fieldStyles.value}>{displayedText}</AppText>
+        <Icon name="chevron-down" color={colors.text} />
       </Touchable>
       <OptionSheet
         visible={isOpen}

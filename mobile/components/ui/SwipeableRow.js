@@ -12,7 +12,7 @@ import Touchable from "./Touchable";
  * function of the props that expose the same actions to screen readers; spread them on the row's
  * button. The row closes when `recordId` changes, because list cells are recycled.
  */
-export default function SwipeableRow({ recordId, actions, style, children }) {
+export default function SwipeableRow({ recordId, actions, children }) {
   const swipeableRef = useRef(null);
 
   useEffect(() => {
@@ -59,7 +59,6 @@ export default function SwipeableRow({ recordId, actions, style, children }) {
       enabled={actions.length > 0}
       overshootRight={false}
       renderRightActions={renderActions}
-      containerStyle={style}
       childrenContainerStyle={styles.row}
     >
       {children({

@@ -5,22 +5,13 @@ import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 /** The whole row is the switch. With `compact` it has no padding, for use in a footer. */
-export default function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  compact = false,
-  disabled = false,
-  style,
-}) {
+export default function SwitchRow({ label, description, value, onChange, compact = false, style }) {
   return (
     <Touchable
       role="switch"
       aria-checked={value}
       aria-label={label}
       accessibilityHint={description}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, !compact && styles.paddedRow, style]}
     >

@@ -26,8 +26,6 @@ export default function TextField({
   suffix,
   trailing,
   multiline = false,
-  readOnly = false,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -39,13 +37,7 @@ export default function TextField({
   const length = countCodePoints(value);
   const hasCounter =
     maxLength !== undefined &&
-    !readOnly &&
     ((multiline && isFocused) || length >= maxLength * COUNTER_THRESHOLD_RATIO);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -57,21 +49,19 @@ export default function TextField({
       <View
         style={[
           fieldStyles.box,
-          isFocused && !readOnly && fieldStyles.focusedBox,
+          isFocused && fieldStyles.focusedBox,
           Boolean(error) && fieldStyles.invalidBox,
-          readOnly && fieldStyles.readOnlyBox,
         ]}
       >
         <Input
           aria-label={label}
           value={value}
           multiline={multiline}
-          editable={!readOnly}
           placeholderTextColor={colors.placeholder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           // The number pads of iOS have no return key, and get a button only if it has a label.
           inputAccessoryViewButtonLabel={t("actions.done")}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[fieldStyles.input, multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
