@@ -42,7 +42,8 @@ export default function CaptureScreen({
     if (uris.length > 0) await onImages(uris);
   });
 
-  const isCameraActive = isFocused && permission === "granted";
+  // Releasing the camera during a capture loses the photo, and on Android never settles the call.
+  const isCameraActive = (isFocused || isBusy) && permission === "granted";
   if (!isCameraActive && cameraState === "ready") setCameraState("starting");
 
   function handleCapture() {

@@ -151,6 +151,17 @@ describe("from the defect's details", () => {
     await findButton("Delete photo");
     expect(screen.queryByTestId("photo-view", { hidden: true })).toBeNull();
   });
+
+  test("the camera is kept while a covered page finishes its capture", async () => {
+    const app = await renderCameraFromDetails(1);
+    jest.spyOn(app.device, "createCapture").mockReturnValue(new Promise(() => {}));
+    await pressShutter(app);
+
+    await pressButton(app, "Photo 1 of 1");
+
+    await findButton("Delete photo");
+    expect(screen.getByTestId("photo-view", { hidden: true })).toBeOnTheScreen();
+  });
 });
 
 test("the torch switch lights the torch", async () => {
