@@ -1,5 +1,5 @@
-import { fillField, findButton, pressButton } from "../projects/support";
 import { renderApp } from "../support/renderApp";
+import { fillField, findButton, pressButton } from "../support/screenActions";
 
 test("1. a project created offline on a fresh install is listed as a draft with 0 defects", async () => {
   const app = await renderApp({ isFirstLaunch: true });

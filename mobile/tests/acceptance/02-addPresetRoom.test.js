@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { findButton, pressButton, renderProjectPage } from "../projects/support";
+import { renderProjectPage } from "../projects/renderProjects";
+import { findButton, pressButton } from "../support/screenActions";
 
 test("2. the preset Kitchen is added with 0 defects and a progress of 0%", async () => {
   const app = await renderProjectPage();

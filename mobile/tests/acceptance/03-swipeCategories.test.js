@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { findCheckbox, renderKitchen } from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { findCheckbox } from "../support/screenActions";
 
 test("3. a swipe from the walls tab shows the floor tab with floor defects", async () => {
   const app = await renderKitchen();

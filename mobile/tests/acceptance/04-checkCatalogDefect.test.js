@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { findButton, pressButton, renderKitchen, toggleCheckbox } from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { findButton, pressButton, toggleCheckbox } from "../support/screenActions";
 
 test("4. checking Uneven plaster puts the project in progress and counts 1 in the room", async () => {
   const app = await renderKitchen();

@@ -1,14 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { within } from "@testing-library/react-native";
 
-import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
-import {
-  expectStoredRows,
-  findButton,
-  pressButton,
-  pressShutter,
-  renderKitchen,
-} from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { findButton, pressButton, pressShutter } from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
 
 const CHECK_MARK_GLYPH = String.fromCodePoint(Ionicons.glyphMap["checkmark-sharp"]);
 

@@ -1,12 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import {
-  expectStoredRows,
-  findButton,
-  pressButton,
-  pressShutter,
-  renderKitchen,
-} from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { findButton, pressButton, pressShutter } from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
 
 test("6. cancelling a custom defect that has a quick shot and no text leaves no defect", async () => {
   const app = await renderKitchen();

@@ -1,6 +1,6 @@
 import { getPrintedText } from "../documents/printedText";
 import { renderDocuments, shareFile } from "../documents/renderDocuments";
-import { findButton, selectOption } from "../projects/support";
+import { findButton, selectOption } from "../support/screenActions";
 
 test("7. with one open defect the certificate is preset to accepted with defects and is shared", async () => {
   const app = await renderDocuments({ defects: [{ status: "open" }] });

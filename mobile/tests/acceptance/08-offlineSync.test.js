@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { findButton, pressButton } from "../projects/support";
-import { renderSignedInApp } from "../sync/appSupport";
-import { readDefect, setUpFakeApi } from "../sync/fixtures";
+import { findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
+import { readDefect } from "../sync/syncPhones";
+import { renderSignedInApp } from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 

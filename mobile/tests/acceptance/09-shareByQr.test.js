@@ -1,13 +1,14 @@
-import { findButton, pressButton } from "../projects/support";
-import { createSender, setUpFakeApiServer } from "../share/createSender";
+import { createSender } from "../share/createSender";
 import {
   findDisplayedShareId,
   findReadOnlyBanner,
   renderScanner,
   renderSharePage,
 } from "../share/shareScreens";
+import { findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 
 test("9. a second device scans the code and opens the same rooms and defects read-only", async () => {
   const sender = await createSender(server);

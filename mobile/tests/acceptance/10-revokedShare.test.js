@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { listRecords } from "../../database/records";
-import { findButton, pressButton } from "../projects/support";
-import { createSender, setUpFakeApiServer } from "../share/createSender";
+import { createSender } from "../share/createSender";
 import { renderScanner, renderSharePage } from "../share/shareScreens";
+import { findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 
 test("10. a scan of a revoked code says that it is no longer valid", async () => {
   const sender = await createSender(server);

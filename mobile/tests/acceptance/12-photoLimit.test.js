@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
-import { findButton, pressButton, renderKitchen } from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { findButton, pressButton } from "../support/screenActions";
 
 test("12. with 10 photos, capture is disabled and a message names the limit", async () => {
   const app = await renderKitchen({ defects: [{ ...UNEVEN_PLASTER, photoCount: 10 }] });

@@ -3,7 +3,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { fetchProfile } from "../../api/accounts";
 import { createApiClient } from "../../api/client";
 import { listRecords } from "../../database/records";
-import { findButton, pressButton } from "../projects/support";
+import { findButton, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
+import { listPushedBatches, PUSH_PATH, setUpFakeApi } from "../support/servers";
+import { hasPhotoFile } from "../sync/syncPhones";
 import {
   openTab,
   pullToNewPhone,
@@ -12,18 +15,11 @@ import {
   signOut,
   submitCredentials,
   syncFromProjects,
-} from "../sync/appSupport";
-import {
-  addInspection,
-  hasPhotoFile,
-  listPushedBatches,
-  PUSH_PATH,
-  setUpFakeApi,
-} from "../sync/fixtures";
+} from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 
-const seedWithPhoto = (phone) => addInspection(phone, { photoCount: 1 });
+const seedWithPhoto = (phone) => seedInspection(phone, { photoCount: 1 });
 
 async function renderExpiredSession() {
   const app = await renderSignedInApp(server);

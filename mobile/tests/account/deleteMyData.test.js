@@ -2,21 +2,23 @@ import { screen } from "@testing-library/react-native";
 
 import { COLLECTION_NAMES } from "../../database/collections";
 import { selectRows } from "../../database/rows";
-import { findButton, pressButton } from "../projects/support";
+import { findButton, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
+import { setUpFakeApi } from "../support/servers";
+import { hasPhotoFile } from "../sync/syncPhones";
 import {
   openTab,
   pullToNewPhone,
   renderSignedInApp,
   submitCredentials,
   syncFromProjects,
-} from "../sync/appSupport";
-import { addInspection, hasPhotoFile, setUpFakeApi } from "../sync/fixtures";
+} from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 const DELETE_REQUEST = expect.objectContaining({ path: "/account/delete-request" });
 
 async function renderDeletionSheet({ keepProjects }) {
-  const app = await renderSignedInApp(server, (phone) => addInspection(phone, { photoCount: 1 }));
+  const app = await renderSignedInApp(server, (phone) => seedInspection(phone, { photoCount: 1 }));
   await syncFromProjects(app);
   await openTab(app, "Settings");
   await pressButton(app, "Delete my data");

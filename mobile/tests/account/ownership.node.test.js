@@ -6,14 +6,9 @@ import { listRecords } from "../../database/records";
 import { selectRows } from "../../database/rows";
 import { storeNumbers } from "../../database/storedNumbers";
 import { runSync } from "../../sync/runSync";
-import {
-  addPhoto,
-  PHOTO_PATH,
-  readPhoto,
-  removeRecord,
-  setUpFakeApi,
-  setUpSyncedPhones,
-} from "../sync/fixtures";
+import { addPhoto } from "../support/seedProject";
+import { PHOTO_PATH, setUpFakeApi } from "../support/servers";
+import { readPhoto, removeRecord, setUpSyncedPhones } from "../sync/syncPhones";
 
 const server = setUpFakeApi();
 

@@ -1,6 +1,8 @@
 import { fetchProfile, updateProfile } from "../../api/accounts";
 import { createApiClient } from "../../api/client";
-import { fillField, findButton, pressButton } from "../projects/support";
+import { fillField, findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
+import { editDefect } from "../sync/syncPhones";
 import {
   openTab,
   renderSignedInApp,
@@ -8,8 +10,7 @@ import {
   signOut,
   submitCredentials,
   syncFromProjects,
-} from "../sync/appSupport";
-import { editDefect, setUpFakeApi } from "../sync/fixtures";
+} from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 

@@ -2,11 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { readToken, saveToken } from "../../api/tokenStore";
 import { readSettings } from "../../database/settings";
-import { fillField, findButton, pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
-import { findHeading, openTab, signOut, submitCredentials } from "../sync/appSupport";
-import { setUpFakeApi } from "../sync/fixtures";
+import { fillField, findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
+import { findHeading, openTab, signOut, submitCredentials } from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 

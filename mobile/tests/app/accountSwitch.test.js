@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../projects/support";
-import { findHeading, renderSignedInApp, submitCredentials } from "../sync/appSupport";
-import { PUSH_PATH, setUpFakeApi } from "../sync/fixtures";
+import { pressButton } from "../support/screenActions";
+import { PUSH_PATH, setUpFakeApi } from "../support/servers";
+import { findHeading, renderSignedInApp, submitCredentials } from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 

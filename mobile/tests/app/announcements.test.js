@@ -1,7 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { fillField, pressButton, pressShutter, renderDefect } from "../inspection/support";
+import { renderDefect } from "../inspection/renderKitchen";
+import { fillField, pressButton, pressShutter } from "../support/screenActions";
 
 function expectAnnouncement(pattern) {
   return waitFor(() =>

@@ -1,13 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import {
-  fillField,
-  findButton,
-  pressButton,
-  renderProjectPage,
-  selectOption,
-} from "../projects/support";
+import { renderProjectPage } from "../projects/renderProjects";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
 
 afterEach(() => jest.restoreAllMocks());
 

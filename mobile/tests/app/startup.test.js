@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { navigationRef } from "../../navigation/navigationRef";
-import { findButton, pressButton, renderProjectPage } from "../projects/support";
+import { renderProjectPage } from "../projects/renderProjects";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
+import { findButton, pressButton } from "../support/screenActions";
 
 test("Sign-in is not shown again after Continue offline", async () => {
   const app = await renderApp({ isFirstLaunch: true });

@@ -2,12 +2,12 @@ import { toSyncRecord } from "../../database/collections";
 import { scopeToOwner } from "../../database/connection";
 import { deleteRecord } from "../../database/deletion";
 import { readDefectTree } from "../../database/projectTree";
-import { getRecord, insertRecord, listRecords, updateRecord } from "../../database/records";
+import { getRecord, insertRecord, updateRecord } from "../../database/records";
 import { updateColumns } from "../../database/rows";
 import { storeNumbers } from "../../database/storedNumbers";
-import { seedProject } from "../projects/seedProject";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { createTestDatabase } from "../support/createTestDatabase";
+import { seedInspection } from "../support/seedProject";
 
 let database;
 let fileStore;
@@ -17,8 +17,7 @@ beforeEach(async () => {
   const device = createFakeDevice();
   fileStore = device.services.fileStore;
   database = await createTestDatabase({ device });
-  await seedProject(database, { rooms: [{ name: "Kitchen", defects: [{ comment: "seen" }] }] });
-  [defect] = await listRecords(database, "defects");
+  ({ defect } = await seedInspection({ database }, { defects: [{ comment: "seen" }] }));
 });
 
 /** Leaves the row as a pull that brought `values` does. */

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { encodeLogo } from "../../documents/companyLogo";
 import { MAX_LOGO_BASE64_LENGTH } from "../../domain/limits";
-import { fillField, findButton, pressButton } from "../projects/support";
+import { fillField, findButton, pressButton } from "../support/screenActions";
 import { exportText, renderDocuments, shareFile } from "./renderDocuments";
 
 async function renderCompanyProfile() {

@@ -1,21 +1,17 @@
 import { signDocument } from "../../database/signatures";
 import { exportDocument } from "../../documents/exportDocument";
-import { createFakeDevice } from "../support/createFakeDevice";
-import { createTestDatabase } from "../support/createTestDatabase";
+import { createIncrementingClock, createTestPhone } from "../support/createTestDatabase";
+import { STROKES } from "../support/sampleRecords";
+import { seedInspection } from "../support/seedProject";
 import { getPrintedText } from "./printedText";
-import { seedInspection, STROKES } from "./seedInspection";
-
-/** A clock that advances by a second on each reading, so that records have a definite order. */
-function createTickingClock() {
-  let timeMs = new Date(2027, 0, 9, 12).getTime();
-  return () => new Date((timeMs += 1000)).toISOString();
-}
 
 /** A project from `seedInspection` on a phone without screens, with shortcuts to its documents. */
 export async function createInspection(description) {
-  const device = createFakeDevice();
-  const database = await createTestDatabase({ device, getNow: createTickingClock() });
-  const seeded = await seedInspection(database, device, description);
+  const phone = await createTestPhone({
+    getNow: createIncrementingClock(new Date(2027, 0, 9, 12)),
+  });
+  const seeded = await seedInspection(phone, { room: { done: true }, ...description });
+  const { database, device } = phone;
   const { projectId } = seeded;
 
   function exportParts(type, options, onProgress) {

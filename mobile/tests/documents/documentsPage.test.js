@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { startVisit } from "../../database/visits";
-import { fillField, findButton, pressButton, selectOption } from "../projects/support";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
 import { exportText, renderDocuments, shareFile } from "./renderDocuments";
 
 const renderWithMissingPhoto = () =>
-  renderDocuments({ defects: [{}, { photoCount: 1 }] }, (database, device, { photos }) =>
+  renderDocuments({ defects: [{}, { photoCount: 1 }] }, ({ device }, { photos }) =>
     device.services.fileStore.deleteFile(photos[0].localPath),
   );
 
@@ -48,7 +48,7 @@ test("the preview shows the document without exporting it", async () => {
 });
 
 test("the re-inspection report is offered once there is a visit", async () => {
-  const app = await renderDocuments({}, (database, device, { projectId }) =>
+  const app = await renderDocuments({}, ({ database }, { projectId }) =>
     startVisit(database, { projectId, visitDate: "2027-03-10" }),
   );
 

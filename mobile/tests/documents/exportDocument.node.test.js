@@ -6,11 +6,11 @@ import { toSafeFileName } from "../../documents/fileName";
 import { createInspection } from "./createInspection";
 
 test("an export stores the numbers that it prints", async () => {
-  const { database, defectIds, exportParts } = await createInspection();
+  const { database, defect, exportParts } = await createInspection();
 
   await exportParts("report");
 
-  expect(await getRecord(database, "defects", defectIds[0])).toMatchObject({ label: "D-1.1" });
+  expect(await getRecord(database, "defects", defect.id)).toMatchObject({ label: "D-1.1" });
 });
 
 test("an unchanged document is not printed again", async () => {
@@ -55,10 +55,10 @@ test("an export is current in any language", async () => {
 });
 
 test("an export is no longer current after an edit", async () => {
-  const { database, projectId, defectIds, exportParts } = await createInspection();
+  const { database, projectId, defect, exportParts } = await createInspection();
   await exportParts("report");
 
-  await updateRecord(database, "defects", defectIds[0], { comment: "Wider at the top" });
+  await updateRecord(database, "defects", defect.id, { comment: "Wider at the top" });
 
   expect(await findCurrentExport(database, { projectId, type: "report" })).toEqual([]);
 });

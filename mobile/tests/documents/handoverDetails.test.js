@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getRecord, insertRecord, listRecords } from "../../database/records";
-import { updateColumns } from "../../database/rows";
-import { fillField, findButton, pressButton, selectOption } from "../projects/support";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { markAsReceived } from "../support/seedProject";
 import { renderInspection } from "./renderDocuments";
 
-function seedMeter(database, device, { projectId }) {
+function seedMeter({ database }, { projectId }) {
   return insertRecord(database, "meterReadings", { projectId, kind: "electricity", reading: 12.4 });
 }
 
@@ -97,9 +97,9 @@ test("text is saved without a save button", async () => {
 });
 
 test("a received project shows its details with nothing to edit", async () => {
-  await renderHandover({ contractNumber: "AW-0012" }, async (database, device, seeded) => {
-    await seedMeter(database, device, seeded);
-    await updateColumns(database, "projects", [seeded.projectId], { readOnly: true });
+  await renderHandover({ contractNumber: "AW-0012" }, async (phone, seeded) => {
+    await seedMeter(phone, seeded);
+    await markAsReceived(phone, seeded.project);
   });
 
   expect(await screen.findByText("AW-0012")).toBeOnTheScreen();

@@ -2,13 +2,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { updateColumns } from "../../database/rows";
 import { exportDocument } from "../../documents/exportDocument";
-import { findButton, pressButton } from "../projects/support";
 import { buildJpeg } from "../support/jpeg";
+import { findButton, pressButton } from "../support/screenActions";
 import { renderDocuments, shareFile } from "./renderDocuments";
 
 const LARGE_PREVIEW_BYTE_COUNT = 6_000_000;
 
-function exportCertificate(database, device, { projectId }) {
+function exportCertificate({ database, device }, { projectId }) {
   const options = { projectId, type: "certificate", language: "en", signerName: "" };
   return exportDocument(database, device.services, options);
 }
@@ -20,9 +20,9 @@ async function renderHistory(seedMore = exportCertificate) {
 }
 
 function renderReceivedProject() {
-  return renderDocuments({ rejected: true }, async (database, device, seeded) => {
-    await exportCertificate(database, device, seeded);
-    await updateColumns(database, "projects", [seeded.projectId], {
+  return renderDocuments({ rejected: true }, async (phone, seeded) => {
+    await exportCertificate(phone, seeded);
+    await updateColumns(phone.database, "projects", [seeded.projectId], {
       readOnly: true,
       rejected: false,
     });
@@ -32,7 +32,7 @@ function renderReceivedProject() {
 async function exportReportInTwoParts() {
   const app = await renderDocuments(
     { defects: [{ photoCount: 4 }] },
-    (database, device, { photos }) => {
+    ({ database, device }, { photos }) => {
       const previewPath = "previews/large.jpg";
       device.writeStoredFile(previewPath, Buffer.concat([buildJpeg()], LARGE_PREVIEW_BYTE_COUNT));
       return updateColumns(
@@ -81,9 +81,9 @@ test("deleting an export removes its file", async () => {
 });
 
 test("an export that is not downloaded says how to get it", async () => {
-  const app = await renderHistory(async (database, device, seeded) => {
-    const [{ id }] = await exportCertificate(database, device, seeded);
-    await updateColumns(database, "documentExports", [id], { filePath: null });
+  const app = await renderHistory(async (phone, seeded) => {
+    const [{ id }] = await exportCertificate(phone, seeded);
+    await updateColumns(phone.database, "documentExports", [id], { filePath: null });
   });
 
   await pressButton(app, /Not downloaded$/);

@@ -22,14 +22,14 @@ beforeAll(async () => {
   inspection = await createInspection({
     defects: Array(DEFECT_COUNT).fill({ text: "Щ".repeat(300) }),
   });
-  const { database, device, defectIds, projectId } = inspection;
+  const { database, device, defects, projectId } = inspection;
   const localPath = "images/shared.jpg";
   device.writeStoredFile(localPath, Buffer.concat([buildJpeg()], PREVIEW_BYTE_COUNT));
   for (const index of range(PHOTO_COUNT)) {
     const fields = { localPath, width: 2000, height: 1500, takenAt: database.getNow() };
     const photo = await createPhoto(database, {
       ...fields,
-      defectId: defectIds[index % DEFECT_COUNT],
+      defectId: defects[index % DEFECT_COUNT].id,
     });
     await updateColumns(database, "photos", [photo.id], { previewPath: localPath });
   }

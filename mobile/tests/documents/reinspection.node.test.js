@@ -1,18 +1,18 @@
 import { setVisitNote, setVisitResult } from "../../database/visitResults";
 import { finishVisit, startVisit } from "../../database/visits";
+import { addDefect, addPhoto } from "../support/seedProject";
 import { createInspection } from "./createInspection";
-import { addDefect, addPhoto } from "./seedInspection";
 
 async function createVisit() {
   const inspection = await createInspection({
     defects: [{ text: "Loose socket", photoCount: 1 }, { text: "Paint runs" }, { text: "Dent" }],
   });
-  const { database, projectId, roomId, defectIds } = inspection;
+  const { database, projectId, room, defects } = inspection;
   const { id: visitId } = await startVisit(database, { projectId, visitDate: "2027-03-10" });
-  await setVisitResult(database, { visitId, defectId: defectIds[0] }, "fixed");
-  await setVisitResult(database, { visitId, defectId: defectIds[1] }, "not_fixed");
-  await setVisitNote(database, { visitId, defectId: defectIds[1] }, "Still visible");
-  await addDefect(database, roomId, { text: "Chipped tile" });
+  await setVisitResult(database, { visitId, defectId: defects[0].id }, "fixed");
+  await setVisitResult(database, { visitId, defectId: defects[1].id }, "not_fixed");
+  await setVisitNote(database, { visitId, defectId: defects[1].id }, "Still visible");
+  await addDefect(inspection, room, { text: "Chipped tile" });
   return { ...inspection, visitId };
 }
 
@@ -33,8 +33,8 @@ test("each defect is printed with its outcome and note", async () => {
 });
 
 test("the photos from before and after the repair share a row", async () => {
-  const { database, device, defectIds, photos, printHtml, visitId } = await createVisit();
-  const afterPhoto = await addPhoto(database, device, defectIds[0]);
+  const { database, device, defects, photos, printHtml, visitId } = await createVisit();
+  const afterPhoto = await addPhoto({ database, device }, defects[0]);
 
   const rows = (await printHtml("reinspection", { visitId })).split("<tr>");
 
@@ -51,10 +51,10 @@ test("finishing the visit keeps its signatures", async () => {
 });
 
 test("changing a result removes the signatures", async () => {
-  const { database, defectIds, exportParts, signAs, visitId } = await createVisit();
+  const { database, defects, exportParts, signAs, visitId } = await createVisit();
   await signAs("client", { documentType: "reinspection", visitId });
 
-  await setVisitResult(database, { visitId, defectId: defectIds[1] }, "fixed");
+  await setVisitResult(database, { visitId, defectId: defects[1].id }, "fixed");
 
   expect(await exportParts("reinspection", { visitId })).toMatchObject([{ signatureCount: 0 }]);
 });

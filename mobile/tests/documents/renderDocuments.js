@@ -1,19 +1,19 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { findButton, pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
+import { findButton, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
 import { getPrintedText } from "./printedText";
-import { seedInspection } from "./seedInspection";
 
-/** Opens the Project page of `seedInspection`. `seedMore(database, device, seeded)` runs first. */
+/** Opens the Project page of `seedInspection`. `seedMore(phone, seeded)` runs first. */
 export async function renderInspection(description, seedMore) {
   const device = createFakeDevice({ isOnline: false });
   const app = await renderApp({
     device,
-    async seed(database) {
-      const seeded = await seedInspection(database, device, description);
-      await seedMore?.(database, device, seeded);
+    async seed(phone) {
+      const seeded = await seedInspection(phone, { room: { done: true }, ...description });
+      await seedMore?.(phone, seeded);
       return seeded;
     },
   });

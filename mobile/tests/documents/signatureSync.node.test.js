@@ -8,8 +8,9 @@ import { exportDocument } from "../../documents/exportDocument";
 import { buildCatalogDefectFields } from "../../domain/defects";
 import { SIGNABLE_DOCUMENT_TYPES } from "../../domain/enums";
 import { createSyncDevices } from "../support/createSyncDevice";
-import { setUpRealServer } from "../sync/fixtures";
-import { seedInspection, STROKES } from "./seedInspection";
+import { STROKES } from "../support/sampleRecords";
+import { seedInspection } from "../support/seedProject";
+import { setUpRealServer } from "../support/servers";
 
 const server = setUpRealServer();
 
@@ -20,7 +21,7 @@ async function createPhones() {
     getCatalogDefect("walls.uneven_plaster", "en"),
     "RU",
   );
-  const { projectId, photos } = await seedInspection(first.database, first.device, {
+  const { projectId, photos } = await seedInspection(first, {
     areaM2: 64.2,
     defects: [{ ...catalogFields, measuredValue: 0.318, pin: { x: 0.1, y: 1 }, photoCount: 1 }],
   });

@@ -4,8 +4,9 @@ import { startVisit } from "../../database/visits";
 import { hashValues } from "../../documents/contentHash";
 import { readDocumentSource } from "../../documents/documentSource";
 import { getSignaturePath } from "../../domain/signatureGeometry";
+import { STROKES } from "../support/sampleRecords";
+import { addDefect, addPhoto } from "../support/seedProject";
 import { createInspection } from "./createInspection";
-import { addDefect, addPhoto, STROKES } from "./seedInspection";
 
 const editProject =
   (changes) =>
@@ -13,8 +14,8 @@ const editProject =
     updateRecord(database, "projects", projectId, changes);
 const editDefect =
   (changes) =>
-  ({ database, defectIds }) =>
-    updateRecord(database, "defects", defectIds[0], changes);
+  ({ database, defect }) =>
+    updateRecord(database, "defects", defect.id, changes);
 
 async function signAndChange(applyChange) {
   const inspection = await createInspection();
@@ -35,7 +36,7 @@ test.each([
   [
     "a room's done mark",
     "findings",
-    ({ database, roomId }) => updateRecord(database, "rooms", roomId, { done: false }),
+    ({ database, room }) => updateRecord(database, "rooms", room.id, { done: false }),
   ],
   [
     "the meters",
@@ -64,7 +65,7 @@ test.each([
   ["a pin, which the certificate does not print", editDefect({ pin: { x: 0.5, y: 0.5 } })],
   [
     "a photo, which the certificate does not print",
-    ({ database, device, defectIds }) => addPhoto(database, device, defectIds[0]),
+    (inspection) => addPhoto(inspection, inspection.defect),
   ],
   [
     "starting a visit",
@@ -81,13 +82,13 @@ test("the hash does not depend on the order of an object's keys", () => {
 });
 
 test("a defect added after signing removes the signatures from the next document only", async () => {
-  const { database, device, roomId, exportParts, printHtml, signAs } = await createInspection();
+  const { database, device, room, exportParts, printHtml, signAs } = await createInspection();
   await signAs("client");
   await signAs("developer");
   const [signedExport] = await exportParts("certificate");
   const signedFile = device.readStoredFile(signedExport.filePath).toString();
 
-  await addDefect(database, roomId, { text: "Loose socket" });
+  await addDefect({ database }, room, { text: "Loose socket" });
 
   expect(await printHtml("certificate")).not.toContain(getSignaturePath(STROKES));
   expect(signedFile).toContain(getSignaturePath(STROKES));

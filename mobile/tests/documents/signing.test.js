@@ -2,12 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { signDocument } from "../../database/signatures";
 import { getSignaturePath } from "../../domain/signatureGeometry";
-import { fillField, findButton, pressButton, selectOption } from "../projects/support";
 import { drawStroke } from "../support/drawStroke";
+import { STROKES } from "../support/sampleRecords";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { addDefect } from "../support/seedProject";
 import { exportText, renderDocuments, shareFile } from "./renderDocuments";
-import { addDefect, STROKES } from "./seedInspection";
 
-function signAsClient(database, device, { projectId }) {
+function signAsClient({ database }, { projectId }) {
   return signDocument(database, {
     projectId,
     documentType: "certificate",
@@ -107,9 +108,9 @@ test("a refusal needs a witness", async () => {
 });
 
 test("the app says why a signature no longer counts", async () => {
-  await renderCertificate(async (database, device, seeded) => {
-    await signAsClient(database, device, seeded);
-    await addDefect(database, seeded.roomId);
+  await renderCertificate(async (phone, seeded) => {
+    await signAsClient(phone, seeded);
+    await addDefect(phone, seeded.room);
   });
 
   expect(await screen.findByText(/^Changed: rooms or defects\./)).toBeOnTheScreen();

@@ -1,12 +1,6 @@
-import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
-import {
-  findButton,
-  openKitchen,
-  pressButton,
-  renderDefect,
-  renderKitchen,
-  toggleCheckbox,
-} from "../inspection/support";
+import { openKitchen, renderDefect, renderKitchen } from "../inspection/renderKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { findButton, pressButton, toggleCheckbox } from "../support/screenActions";
 
 const PHOTOGRAPHED_DEFECT = { ...UNEVEN_PLASTER, photoCount: 1 };
 

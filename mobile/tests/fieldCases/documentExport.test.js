@@ -1,7 +1,7 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 
 import { renderDocuments, shareFile } from "../documents/renderDocuments";
-import { findButton, pressButton } from "../projects/support";
+import { findButton, pressButton } from "../support/screenActions";
 
 const WITH_PHOTO = { defects: [{ photoCount: 1 }] };
 

@@ -1,13 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { listRecords } from "../../database/records";
-import { findButton, pressButton } from "../projects/support";
-import { createSender, setUpFakeApiServer } from "../share/createSender";
+import { createSender } from "../share/createSender";
 import { findReadOnlyBanner, renderScanner } from "../share/shareScreens";
+import { findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
 
 const SHARED_PHOTO_PATH = /^\/shares\/.+\/photos\//;
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 const countDownloads = () =>
   server.requests.filter(({ path }) => SHARED_PHOTO_PATH.test(path)).length;
 

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
-import { listImageUris, openKitchen, pressButton, renderSeededApp } from "../inspection/support";
+import { openKitchen, renderSeededApp } from "../inspection/renderKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { listImageUris, pressButton } from "../support/screenActions";
 
 test("a photo opens after the document directory has moved", async () => {
   const app = await renderSeededApp({ defects: [{ ...UNEVEN_PLASTER, photoCount: 1 }] });

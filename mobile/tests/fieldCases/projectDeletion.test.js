@@ -1,24 +1,17 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { COLLECTION_NAMES } from "../../database/collections";
-import { savePhoto } from "../../media/capture";
-import { seedProject } from "../projects/seedProject";
-import { pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
-
-async function seedProjectWithPhoto(database, device) {
-  await seedProject(database, { rooms: [{ name: "Kitchen", defects: [{}, { isDraft: true }] }] });
-  for (const { id } of await database.getAll("SELECT id FROM defects")) {
-    await savePhoto(database, device.services, device.createCapture().uri, { defectId: id });
-  }
-}
+import { pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
 
 test("deleting a project leaves no child row or file", async () => {
   const device = createFakeDevice();
+  const defects = [{ photoCount: 1 }, { isDraft: true, photoCount: 1 }];
   const app = await renderApp({
     device,
-    seed: (database) => seedProjectWithPhoto(database, device),
+    seed: (phone) => seedInspection(phone, { defects }),
   });
   await pressButton(app, "Actions for Flat 12");
   expect(device.listStoredPaths()).not.toEqual([]);

@@ -1,14 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { UNEVEN_PLASTER } from "../inspection/seedKitchen";
-import {
-  expectStoredRows,
-  findButton,
-  findShutter,
-  pressButton,
-  pressShutter,
-  renderKitchen,
-} from "../inspection/support";
+import { renderKitchen } from "../inspection/renderKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { findButton, findShutter, pressButton, pressShutter } from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
 
 /** Sets `switchName` on the device when the capture is about to be resized. */
 function setSwitchAtResize(device, switchName) {

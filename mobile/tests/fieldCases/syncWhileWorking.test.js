@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { listRecords } from "../../database/records";
-import { pressShutter } from "../inspection/support";
-import { fillField, findButton, pressButton } from "../projects/support";
+import { fillField, findButton, pressButton, pressShutter } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
+import { PUSH_PATH, setUpFakeApi } from "../support/servers";
+import { hasPhotoFile } from "../sync/syncPhones";
 import {
   findHeading,
   pullToNewPhone,
   renderSignedInApp,
   syncFromProjects,
-} from "../sync/appSupport";
-import { addInspection, hasPhotoFile, PUSH_PATH, setUpFakeApi } from "../sync/fixtures";
+} from "../sync/syncScreens";
 
 const server = setUpFakeApi();
 const text = "Pipe box is loose";
@@ -52,7 +53,7 @@ test("a custom defect typed during a sync goes out with the next one", async () 
 test("a sync that finds the storage full names the cause", async () => {
   const app = await renderSignedInApp(server);
   const otherPhone = await pullToNewPhone(server, app.account);
-  await addInspection(otherPhone, { photoCount: 1 });
+  await seedInspection(otherPhone, { photoCount: 1 });
   await otherPhone.sync();
   app.device.isStorageFull = true;
 

@@ -1,16 +1,15 @@
 import { readSyncAccount } from "../../database/syncAccounts";
 import { exportDocument } from "../../documents/exportDocument";
+import { seedInspection } from "../support/seedProject";
+import { PULL_PATH, setUpFakeApi } from "../support/servers";
 import {
-  addInspection,
   hasPhotoFile,
-  PULL_PATH,
   readDefect,
   readPhoto,
   runDuringRequest,
-  setUpFakeApi,
   setUpSyncedPhones,
   setUpUnsyncedPhones,
-} from "../sync/fixtures";
+} from "../sync/syncPhones";
 
 const server = setUpFakeApi();
 
@@ -44,7 +43,7 @@ test("an offline report has the photo that another phone took", async () => {
 test("storage that fills up during a pull leaves no cursor past unsaved rows", async () => {
   const { phone, otherPhone } = await setUpSyncedPhones(server);
   const { cursor } = await readSyncAccount(otherPhone.database);
-  const { defect } = await addInspection(phone);
+  const { defect } = await seedInspection(phone);
   await phone.sync();
   const fillStorage = () => (otherPhone.device.isDatabaseFull = true);
 

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { listRecords, updateRecord } from "../../database/records";
-import { pullToNewPhone, renderSignedInApp, syncFromProjects } from "../sync/appSupport";
-import { PULL_PATH, setUpFakeApi } from "../sync/fixtures";
-import { expectStoredRows, fillField, pressButton, renderDefect } from "./support";
+import { fillField, pressButton } from "../support/screenActions";
+import { PULL_PATH, setUpFakeApi } from "../support/servers";
+import { expectStoredRows } from "../support/storedRows";
+import { pullToNewPhone, renderSignedInApp, syncFromProjects } from "../sync/syncScreens";
+import { renderDefect } from "./renderKitchen";
 
 const COMMENT = "From socket to ceiling";
 

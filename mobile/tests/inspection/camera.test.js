@@ -3,20 +3,17 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { startVisit } from "../../database/visits";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { buildJpeg } from "../support/jpeg";
-import { UNEVEN_PLASTER } from "./seedKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   findButton,
   findCheckbox,
   findShutter,
-  listStoredRows,
-  openKitchen,
   pressButton,
   pressShutter,
   pressTwice,
-  renderDefect,
-  renderKitchen,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows, listStoredRows } from "../support/storedRows";
+import { openKitchen, renderDefect, renderKitchen } from "./renderKitchen";
 
 const ONE_PHOTO_BADGE = "Take photo: Uneven plaster, 1 photo saved";
 

@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
-import { LOOSE_PIPE_BOX } from "./seedKitchen";
+import { LOOSE_PIPE_BOX } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   fillField,
   findButton,
   findCheckbox,
   pressButton,
   pressShutter,
-  renderKitchen,
   selectOption,
   toggleCheckbox,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderKitchen } from "./renderKitchen";
 
 async function renderSearch(searchText, options) {
   const app = await renderKitchen(options);

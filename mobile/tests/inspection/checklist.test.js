@@ -2,16 +2,21 @@ import { screen } from "@testing-library/react-native";
 
 import { listCatalogDefects } from "../../catalog/catalogDefects";
 import { CATEGORY_IDS } from "../../domain/enums";
-import { LOOSE_PIPE_BOX, PLASTER_CRACK, UNEVEN_FLOOR, UNEVEN_PLASTER } from "./seedKitchen";
 import {
-  expectStoredRows,
+  LOOSE_PIPE_BOX,
+  PLASTER_CRACK,
+  UNEVEN_FLOOR,
+  UNEVEN_PLASTER,
+} from "../support/sampleRecords";
+import {
   findButton,
   findCheckbox,
   pressButton,
   pressTwice,
-  renderKitchen,
   toggleCheckbox,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderKitchen } from "./renderKitchen";
 
 describe("checking a row", () => {
   test("records the defect with its default severity and the project's reference", async () => {

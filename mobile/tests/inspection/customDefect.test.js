@@ -1,17 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
-  expectStoredRows,
   fillField,
   findButton,
   findCheckbox,
-  openKitchen,
   pressButton,
   pressShutter,
   pressTwice,
-  renderKitchen,
   selectOption,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { openKitchen, renderKitchen } from "./renderKitchen";
 
 async function renderSheet(text) {
   const app = await renderKitchen();

@@ -3,17 +3,14 @@ import { deleteRecord } from "../../database/deletion";
 import { listUnfinishedDrafts, startDraftDefect } from "../../database/draftDefects";
 import { getRecord } from "../../database/records";
 import { listSavedDefects, saveDefectForReuse } from "../../database/savedDefects";
-import { savePhoto } from "../../media/capture";
 import { createPreview } from "../../media/imageFiles";
-import { createFakeDevice } from "../support/createFakeDevice";
-import { createTestDatabase } from "../support/createTestDatabase";
-import { LOOSE_PIPE_BOX, seedKitchen, UNEVEN_PLASTER } from "./seedKitchen";
+import { createTestPhone } from "../support/createTestDatabase";
+import { LOOSE_PIPE_BOX, UNEVEN_PLASTER } from "../support/sampleRecords";
+import { addPhoto, seedInspection } from "../support/seedProject";
 
 async function createKitchen(defects) {
-  const device = createFakeDevice();
-  const database = await createTestDatabase({ device });
-  const seeded = await seedKitchen(database, device, { defects, project: { referenceSet: "UK" } });
-  return { device, database, ...seeded };
+  const phone = await createTestPhone();
+  return { ...phone, ...(await seedInspection(phone, { defects, referenceSet: "UK" })) };
 }
 
 describe("refreshReferenceFields", () => {
@@ -56,7 +53,7 @@ test("starting a draft keeps an earlier one that has only a photo", async () => 
   const { device, database, room } = await createKitchen([]);
   const fields = { roomId: room.id, categoryId: "walls" };
   const { id } = await startDraftDefect(database, fields);
-  await savePhoto(database, device.services, device.createCapture().uri, { defectId: id });
+  await addPhoto({ database, device }, { id });
 
   await startDraftDefect(database, fields);
 
@@ -66,8 +63,7 @@ test("starting a draft keeps an earlier one that has only a photo", async () => 
 test("a photo that is deleted while its preview is made leaves no file", async () => {
   const { device, database, defects } = await createKitchen([UNEVEN_PLASTER]);
   const { services } = device;
-  const target = { defectId: defects[0].id };
-  const photo = await savePhoto(database, services, device.createCapture().uri, target);
+  const photo = await addPhoto({ database, device }, defects[0]);
 
   await Promise.all([
     createPreview(database, services, "photos", photo),

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { LOOSE_PIPE_BOX, UNEVEN_PLASTER } from "./seedKitchen";
+import { LOOSE_PIPE_BOX, UNEVEN_PLASTER } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   fillField,
   findButton,
   findCheckbox,
   pressButton,
-  renderDefect,
   selectOption,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderDefect } from "./renderKitchen";
 
 const WITH_BRITISH_REFERENCES = { project: { referenceSet: "UK" } };
 

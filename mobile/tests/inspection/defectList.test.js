@@ -1,15 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { LOOSE_PIPE_BOX, UNEVEN_FLOOR, UNEVEN_PLASTER } from "./seedKitchen";
+import { LOOSE_PIPE_BOX, UNEVEN_FLOOR, UNEVEN_PLASTER } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   fillField,
   findButton,
   listImageUris,
   pressButton,
-  renderKitchen,
   selectOption,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderKitchen } from "./renderKitchen";
 
 const DEFECTS = [
   { ...UNEVEN_PLASTER, locationNote: "Left of window", photoCount: 1 },

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { LOOSE_PIPE_BOX } from "./seedKitchen";
-import { pressButton, renderDefect, selectOption } from "./support";
+import { LOOSE_PIPE_BOX } from "../support/sampleRecords";
+import { pressButton, selectOption } from "../support/screenActions";
+import { renderDefect } from "./renderKitchen";
 
 test("the number pad has a button that closes it", async () => {
   await renderDefect();

@@ -1,25 +1,23 @@
 import { screen } from "@testing-library/react-native";
 
 import { saveDefectForReuse } from "../../database/savedDefects";
-import { LOOSE_PIPE_BOX } from "./seedKitchen";
+import { LOOSE_PIPE_BOX } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   fillField,
   findButton,
   findCheckbox,
-  openKitchen,
   pressButton,
   pressShutter,
-  renderDefect,
-  renderKitchen,
-  renderSeededApp,
   selectOption,
   toggleCheckbox,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { openTab } from "../sync/syncScreens";
+import { openKitchen, renderDefect, renderKitchen, renderSeededApp } from "./renderKitchen";
 
 async function renderMyDefects(options) {
   const app = await renderSeededApp(options);
-  await app.user.press(await screen.findByLabelText("Settings"));
+  await openTab(app, "Settings");
   await pressButton(app, /^My defects/);
   return app;
 }

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { updateColumns } from "../../database/rows";
-import { UNEVEN_PLASTER } from "./seedKitchen";
-import { expectStoredRows, findButton, pressButton, renderDefect } from "./support";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
+import { findButton, pressButton } from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderDefect } from "./renderKitchen";
 
 function renderPhotos(photoCount, { firstPhotoColumns, ...options } = {}) {
   const afterSeed = (database, { photos }) =>

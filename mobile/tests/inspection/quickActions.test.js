@@ -1,16 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { UNEVEN_PLASTER } from "./seedKitchen";
+import { UNEVEN_PLASTER } from "../support/sampleRecords";
 import {
-  expectStoredRows,
   findButton,
   findCheckbox,
   pressButton,
   pressTwice,
-  renderKitchen,
   selectOption,
   toggleCheckbox,
-} from "./support";
+} from "../support/screenActions";
+import { expectStoredRows } from "../support/storedRows";
+import { renderKitchen } from "./renderKitchen";
 
 async function renderQuickActions(defect = UNEVEN_PLASTER) {
   const app = await renderKitchen({ defects: [defect] });

@@ -2,15 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import CameraButton from "../../components/Room/CameraButton";
 import CategoryGuide from "../../components/Room/CategoryGuide";
-import { PLASTER_CRACK, UNEVEN_FLOOR, UNEVEN_PLASTER } from "./seedKitchen";
+import { PLASTER_CRACK, UNEVEN_FLOOR, UNEVEN_PLASTER } from "../support/sampleRecords";
 import {
   findButton,
   findCheckbox,
   pressButton,
   pressShutter,
-  renderKitchen,
   toggleCheckbox,
-} from "./support";
+} from "../support/screenActions";
+import { renderKitchen } from "./renderKitchen";
 
 // Neither component is memoized, so each renders exactly when its row or its tab does.
 jest.mock("../../components/Room/CameraButton", () =>

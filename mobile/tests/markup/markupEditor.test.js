@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getRecord, updateRecord } from "../../database/records";
 import { updateColumns } from "../../database/rows";
 import { MAX_MARKUP_SHAPES } from "../../domain/limits";
 import { navigationRef } from "../../navigation/navigationRef";
-import { createFakeDevice } from "../support/createFakeDevice";
 import { drawStroke, reportLayout } from "../support/drawStroke";
 import { renderApp } from "../support/renderApp";
-import { addPhoto, markAsReceived, seedInspectedFlat } from "../support/seedInspectedFlat";
+import { pressButton, selectOption } from "../support/screenActions";
+import { markAsReceived, seedInspection } from "../support/seedProject";
 
 const CANVAS_LABEL = /^Photo with/;
 const TAIL = [0.2, 0.2];
@@ -15,23 +15,19 @@ const CORNER = [0.6, 0.2];
 const TIP = [0.6, 0.6];
 const ARROW = { kind: "arrow", color: "red", points: [TAIL, TIP] };
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-
-async function openMarkupPage(prepare) {
-  const device = createFakeDevice();
-  async function seed(database) {
-    const { project, defects } = await seedInspectedFlat(database, { Kitchen: [{}] });
-    const photo = await addPhoto(database, device, defects[0]);
-    await prepare(database, { project, photo });
-    return photo;
+async function openMarkupPage(afterSeed) {
+  async function seedPhoto(phone) {
+    const seeded = await seedInspection(phone, { photoCount: 1 });
+    await afterSeed(phone, seeded);
+    return seeded.photo;
   }
-  const app = await renderApp({ device, seed });
+  const app = await renderApp({ seed: seedPhoto });
   await act(() => navigationRef.navigate("PhotoMarkup", { photoId: app.seeded.id }));
   return app;
 }
 
 async function openEditor(markup = []) {
-  const app = await openMarkupPage((database, { photo }) =>
+  const app = await openMarkupPage(({ database }, { photo }) =>
     updateRecord(database, "photos", photo.id, { markup }),
   );
   await reportLayout(await screen.findByTestId("markup-canvas"), { width: 390, height: 520 });
@@ -52,7 +48,7 @@ test.each([
 ])("the %s tool stores its shape in image-relative coordinates", async (tool, expectedShape) => {
   const app = await openEditor();
 
-  await press("radio", tool);
+  await selectOption(app, tool);
   await drawStroke(CANVAS_LABEL, [TAIL, CORNER, TIP]);
 
   await expectSavedMarkup(app, [expectedShape]);
@@ -81,7 +77,7 @@ test("marking up leaves the photo's file untouched", async () => {
 test("choosing a color with no selection changes only the next mark", async () => {
   const app = await openEditor([ARROW]);
 
-  await press("radio", "Blue");
+  await selectOption(app, "Blue");
   await drawStroke(CANVAS_LABEL, [TAIL, TIP]);
 
   await expectSavedMarkup(app, [ARROW, { ...ARROW, color: "blue" }]);
@@ -91,7 +87,7 @@ test("an earlier mark can be recolored", async () => {
   const app = await openEditor([ARROW]);
 
   await drawStroke(CANVAS_LABEL, [TIP]);
-  await press("radio", "Yellow");
+  await selectOption(app, "Yellow");
 
   await expectSavedMarkup(app, [{ ...ARROW, color: "yellow" }]);
 });
@@ -100,7 +96,7 @@ test("an earlier mark can be moved", async () => {
   const app = await openEditor([ARROW]);
   const middle = [0.4, 0.4];
 
-  await press("radio", "Select");
+  await selectOption(app, "Select");
   await drawStroke(CANVAS_LABEL, [middle, TIP]);
 
   await expectSavedMarkup(app, [{ ...ARROW, points: [middle, [0.8, 0.8]] }]);
@@ -109,8 +105,8 @@ test("an earlier mark can be moved", async () => {
 test("an earlier mark can be deleted with buttons alone", async () => {
   const app = await openEditor([ARROW]);
 
-  await press("radio", "Select");
-  await press("button", "Delete mark");
+  await selectOption(app, "Select");
+  await pressButton(app, "Delete mark");
 
   await expectSavedMarkup(app, []);
 });
@@ -121,7 +117,7 @@ test("Undo reverts the last change only", async () => {
   await drawStroke(CANVAS_LABEL, [CORNER, TIP]);
   await screen.findByLabelText("Photo with 2 marks");
 
-  await press("button", "Undo");
+  await pressButton(app, "Undo");
 
   await expectSavedMarkup(app, [ARROW]);
 });
@@ -146,13 +142,13 @@ test("a mark that cannot be saved disappears, with the cause", async () => {
 });
 
 test("a received photo has no editor", async () => {
-  await openMarkupPage((database, { project }) => markAsReceived(database, project));
+  await openMarkupPage((phone, { project }) => markAsReceived(phone, project));
 
   expect(await screen.findByText("This photo is read-only")).toBeOnTheScreen();
 });
 
 test("a photo that is not downloaded asks for a sync", async () => {
-  await openMarkupPage((database, { photo }) =>
+  await openMarkupPage(({ database }, { photo }) =>
     updateColumns(database, "photos", [photo.id], { localPath: null }),
   );
 

@@ -1,47 +1,45 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { getFloorPlan } from "../../database/floorPlans";
 import { getRecord } from "../../database/records";
 import { updateColumns } from "../../database/rows";
-import { createFakeDevice } from "../support/createFakeDevice";
 import { reportLayout } from "../support/drawStroke";
 import { renderApp } from "../support/renderApp";
-import { addFloorPlan, markAsReceived, seedInspectedFlat } from "../support/seedInspectedFlat";
+import { pressButton, pressShutter } from "../support/screenActions";
+import { addFloorPlan, markAsReceived, seedInspection } from "../support/seedProject";
 
 // A square plan is 400 points wide in this viewer, with its corner at x = 16, y = 100.
 const VIEWER_SIZE = { width: 432, height: 600 };
 const PIN = { x: 0.25, y: 0.75 };
 const PIN_NAME = "D-1.1, Crack, Major";
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const measureViewer = async () =>
   reportLayout(await screen.findByTestId("plan-viewer"), VIEWER_SIZE);
 
-async function openProject({ kitchenDefects = [{ pin: PIN }], hasPlan = true, prepare } = {}) {
-  const device = createFakeDevice();
-  async function seed(database) {
-    const flat = await seedInspectedFlat(database, { Kitchen: kitchenDefects });
-    const floorPlan = hasPlan ? await addFloorPlan(database, device, flat.project) : null;
-    await prepare?.(database, { ...flat, floorPlan });
+async function openProject({ kitchenDefects = [{ pin: PIN }], hasPlan = true, afterSeed } = {}) {
+  async function seedPlan(phone) {
+    const flat = await seedInspection(phone, { defects: kitchenDefects });
+    const floorPlan = hasPlan ? await addFloorPlan(phone, flat.project) : null;
+    await afterSeed?.(phone, { ...flat, floorPlan });
     return { ...flat, floorPlan };
   }
-  const app = await renderApp({ device, seed });
-  await press(/^Flat 12/);
+  const app = await renderApp({ seed: seedPlan });
+  await pressButton(app, /^Flat 12/);
   return app;
 }
 
 async function openPlan(options) {
   const app = await openProject(options);
-  await press(/^Floor plan/);
+  await pressButton(app, /^Floor plan/);
   return app;
 }
 
 async function openPinEditor(pin, buttonName) {
   const app = await openProject({ kitchenDefects: [{ pin }] });
-  await press(/^All 1/);
-  await press(/^D-1.1/);
-  await press(buttonName);
+  await pressButton(app, /^All 1/);
+  await pressButton(app, /^D-1.1/);
+  await pressButton(app, buttonName);
   await measureViewer();
   return app;
 }
@@ -50,14 +48,13 @@ function tapViewer(point) {
   return act(() => fireGestureHandler(getByGestureTestId("tap"), [point]));
 }
 
-async function photographPlan() {
-  await waitFor(() => expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled());
-  await press("Take photo");
+async function photographPlan(app) {
+  await pressShutter(app);
   await measureViewer();
 }
 
-async function chooseFromMenu(...names) {
-  for (const name of ["More actions", ...names]) await press(name);
+async function chooseFromMenu(app, ...names) {
+  for (const name of ["More actions", ...names]) await pressButton(app, name);
 }
 
 function expectSavedPin(app, expectedPin) {
@@ -69,18 +66,18 @@ function expectSavedPin(app, expectedPin) {
 
 describe("adding a plan", () => {
   test("a photo from the camera becomes the plan", async () => {
-    await openPlan({ hasPlan: false });
+    const app = await openPlan({ hasPlan: false });
 
-    await press("Photograph the plan");
-    await photographPlan();
+    await pressButton(app, "Photograph the plan");
+    await photographPlan(app);
 
     expect(screen.getByRole("img", { name: "Floor plan" })).toBeOnTheScreen();
   });
 
   test("an image from the gallery becomes the plan", async () => {
-    await openPlan({ hasPlan: false });
+    const app = await openPlan({ hasPlan: false });
 
-    await press("Choose from gallery");
+    await pressButton(app, "Choose from gallery");
     await measureViewer();
 
     expect(screen.getByRole("img", { name: "Floor plan" })).toBeOnTheScreen();
@@ -90,7 +87,7 @@ describe("adding a plan", () => {
     const app = await openPlan({ hasPlan: false });
     app.device.isDatabaseFull = true;
 
-    await press("Choose from gallery");
+    await pressButton(app, "Choose from gallery");
 
     expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
     expect(app.device.listStoredPaths()).toEqual([]);
@@ -98,7 +95,7 @@ describe("adding a plan", () => {
 
   test("a plan that is not downloaded asks for a sync", async () => {
     await openPlan({
-      prepare: (database, { floorPlan }) =>
+      afterSeed: ({ database }, { floorPlan }) =>
         updateColumns(database, "floorPlans", [floorPlan.id], { localPath: null }),
     });
 
@@ -108,20 +105,20 @@ describe("adding a plan", () => {
 
 describe("pins", () => {
   test("a pin opens its defect", async () => {
-    await openPlan();
+    const app = await openPlan();
     await measureViewer();
 
-    await press(PIN_NAME);
+    await pressButton(app, PIN_NAME);
 
     expect(await screen.findByRole("heading", { name: "D-1.1" })).toBeOnTheScreen();
   });
 
   test("pins on one spot offer a choice of their defects", async () => {
-    await openPlan({ kitchenDefects: [{ pin: PIN }, { pin: PIN, text: "Stain" }] });
+    const app = await openPlan({ kitchenDefects: [{ pin: PIN }, { pin: PIN, text: "Stain" }] });
     await measureViewer();
 
-    await press("D-1.1 and 1 more defect");
-    await press(/^Stain/);
+    await pressButton(app, "D-1.1 and 1 more defect");
+    await pressButton(app, /^Stain/);
 
     expect(await screen.findByRole("heading", { name: "D-1.2" })).toBeOnTheScreen();
   });
@@ -145,7 +142,7 @@ describe("pins", () => {
   test("a pin can be removed", async () => {
     const app = await openPinEditor(PIN, "Move or remove the pin");
 
-    await press("Remove pin");
+    await pressButton(app, "Remove pin");
 
     await expectSavedPin(app, null);
   });
@@ -160,8 +157,8 @@ describe("replacing or removing the plan", () => {
   test.each(PIN_CHOICES)("replacing obeys the answer %s", async (answer, expectedPin) => {
     const app = await openPlan();
 
-    await chooseFromMenu("Replace plan", answer);
-    await photographPlan();
+    await chooseFromMenu(app, "Replace plan", answer);
+    await photographPlan(app);
 
     await expectSavedPin(app, expectedPin);
   });
@@ -169,7 +166,7 @@ describe("replacing or removing the plan", () => {
   test.each(PIN_CHOICES)("removing obeys the answer %s", async (answer, expectedPin) => {
     const app = await openPlan();
 
-    await chooseFromMenu("Remove plan", answer);
+    await chooseFromMenu(app, "Remove plan", answer);
     await screen.findByText("No floor plan yet");
 
     await expectSavedPin(app, expectedPin);
@@ -178,8 +175,8 @@ describe("replacing or removing the plan", () => {
   test("replacing deletes the old plan's file", async () => {
     const app = await openPlan();
 
-    await chooseFromMenu("Replace plan", "Keep the pins");
-    await photographPlan();
+    await chooseFromMenu(app, "Replace plan", "Keep the pins");
+    await photographPlan(app);
 
     await waitFor(() =>
       expect(app.device.listStoredPaths()).not.toContain(app.seeded.floorPlan.localPath),
@@ -189,7 +186,7 @@ describe("replacing or removing the plan", () => {
   test("closing the camera keeps the old plan and its pins", async () => {
     const app = await openPlan();
 
-    await chooseFromMenu("Replace plan", "Remove the pins", "Close");
+    await chooseFromMenu(app, "Replace plan", "Remove the pins", "Close");
     await measureViewer();
 
     const floorPlan = await getFloorPlan(app.database, app.seeded.project.id);
@@ -199,21 +196,21 @@ describe("replacing or removing the plan", () => {
 });
 
 describe("in a received project", () => {
-  const prepare = (database, { project }) => markAsReceived(database, project);
+  const afterSeed = (phone, { project }) => markAsReceived(phone, project);
 
   test("the plan cannot be replaced or removed", async () => {
-    await openPlan({ prepare });
+    await openPlan({ afterSeed });
     await measureViewer();
 
     expect(screen.queryByRole("button", { name: "More actions" })).toBeNull();
   });
 
   test("a defect's pin is shown but cannot be edited", async () => {
-    await openPlan({ prepare });
+    const app = await openPlan({ afterSeed });
     await measureViewer();
 
-    await press(PIN_NAME);
-    await press("Show on the plan");
+    await pressButton(app, PIN_NAME);
+    await pressButton(app, "Show on the plan");
     await measureViewer();
 
     expect(screen.getByRole("img", { name: PIN_NAME })).toBeOnTheScreen();

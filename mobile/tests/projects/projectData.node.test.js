@@ -6,7 +6,7 @@ import { listProjectSummaries, readProjectOverview } from "../../database/projec
 import { listRecords } from "../../database/records";
 import { getDeadlineState } from "../../domain/projectStatus";
 import { createTestDatabase } from "../support/createTestDatabase";
-import { seedProject } from "./seedProject";
+import { seedProject } from "../support/seedProject";
 
 const CRITERIA = { filter: "active", searchText: "", limit: 2 };
 let database;
@@ -18,7 +18,7 @@ beforeEach(async () => {
 describe("listProjectSummaries", () => {
   beforeEach(async () => {
     for (const day of range(1, 6)) {
-      await seedProject(database, { title: `Flat ${day}`, inspectionDate: `2027-01-0${day}` });
+      await seedProject({ database }, { title: `Flat ${day}`, inspectionDate: `2027-01-0${day}` });
     }
   });
 
@@ -48,11 +48,14 @@ describe("listProjectSummaries", () => {
 });
 
 test("a draft defect counts nowhere", async () => {
-  const { id } = await seedProject(database, {
-    rooms: [{ name: "Kitchen", defects: [{ isDraft: true }] }],
-  });
+  const { project } = await seedProject(
+    { database },
+    {
+      rooms: [{ name: "Kitchen", defects: [{ isDraft: true }] }],
+    },
+  );
 
-  expect(await readProjectOverview(database, id)).toMatchObject({
+  expect(await readProjectOverview(database, project.id)).toMatchObject({
     project: { defectCount: 0 },
     rooms: [{ defectCount: 0 }],
   });
@@ -60,13 +63,16 @@ test("a draft defect counts nowhere", async () => {
 
 describe("duplicateProject", () => {
   test("copies fields and rooms as a draft without defects, done marks or verdict", async () => {
-    const { id } = await seedProject(database, {
-      address: "8 Alder Wharf",
-      rejected: true,
-      rooms: [{ name: "Kitchen", zone: "Living area", done: true, number: 3, defects: [{}] }],
-    });
+    const { project } = await seedProject(
+      { database },
+      {
+        address: "8 Alder Wharf",
+        rejected: true,
+        rooms: [{ name: "Kitchen", zone: "Living area", done: true, number: 3, defects: [{}] }],
+      },
+    );
 
-    const copy = await duplicateProject(database, id, "Flat 13");
+    const copy = await duplicateProject(database, project.id, "Flat 13");
 
     expect(await readProjectOverview(database, copy.id)).toMatchObject({
       project: { title: "Flat 13", address: "8 Alder Wharf", status: "draft", rejected: false },
@@ -75,9 +81,9 @@ describe("duplicateProject", () => {
   });
 
   test("refuses a received project", async () => {
-    const { id } = await seedProject(database, { columns: { readOnly: true } });
+    const { project } = await seedProject({ database }, { columns: { readOnly: true } });
 
-    await expect(duplicateProject(database, id, "Copy")).rejects.toMatchObject({
+    await expect(duplicateProject(database, project.id, "Copy")).rejects.toMatchObject({
       code: "readOnly",
     });
   });
@@ -87,9 +93,9 @@ test.each([
   ["completed", [], "completedNeedsRoom"],
   ["draft", [{ name: "Kitchen", defects: [{}] }], "draftHasDefects"],
 ])("changeProjectStatus refuses %s for rooms %j", async (status, rooms, code) => {
-  const { id } = await seedProject(database, { rooms });
+  const { project } = await seedProject({ database }, { rooms });
 
-  await expect(changeProjectStatus(database, id, status)).rejects.toMatchObject({ code });
+  await expect(changeProjectStatus(database, project.id, status)).rejects.toMatchObject({ code });
 });
 
 test.each([
@@ -99,9 +105,12 @@ test.each([
   "a new reference set gives a defect with referenceEdited=%s the limit %d",
   async (referenceEdited, limitMax) => {
     const defect = { catalogDefectId: "walls.uneven_plaster", limitMax: 9, referenceEdited };
-    const { id } = await seedProject(database, { rooms: [{ name: "Kitchen", defects: [defect] }] });
+    const { project } = await seedProject(
+      { database },
+      { rooms: [{ name: "Kitchen", defects: [defect] }] },
+    );
 
-    await updateProject(database, id, { referenceSet: "UK" });
+    await updateProject(database, project.id, { referenceSet: "UK" });
 
     expect(await listRecords(database, "defects")).toMatchObject([{ limitMax }]);
   },

@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { getProject } from "../../database/projects";
 import { listRecords, updateRecord } from "../../database/records";
 import { renderApp } from "../support/renderApp";
-import { fillField, findButton, pressButton, renderProjectPage, selectOption } from "./support";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { renderProjectPage } from "./renderProjects";
 
 async function renderNewProjectForm() {
   const app = await renderApp();
@@ -115,11 +116,13 @@ test("an edit keeps a field that changed while the form was open", async () => {
   const app = await renderProjectPage({ address: "Old address" });
   await pressButton(app, "Edit project");
   await fillField(app, "Title", "Flat 14");
-  await updateRecord(app.database, "projects", app.seeded.id, { address: "Pulled address" });
+  await updateRecord(app.database, "projects", app.seeded.project.id, {
+    address: "Pulled address",
+  });
 
   await saveForm(app);
 
-  expect(await getProject(app.database, app.seeded.id)).toMatchObject({
+  expect(await getProject(app.database, app.seeded.project.id)).toMatchObject({
     title: "Flat 14",
     address: "Pulled address",
   });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { fillField, findButton, pressButton, renderProjectList, selectOption } from "./support";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { renderProjectList } from "./renderProjects";
 
 const SEARCH_LABEL = "Title, address or client";
 const KITCHEN_WITH_DEFECTS = {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { findButton, pressButton, renderProjectPage, selectOption } from "./support";
+import { findButton, pressButton, selectOption } from "../support/screenActions";
+import { renderProjectPage } from "./renderProjects";
 
 const KITCHEN = { name: "Kitchen", defects: [{ severity: "critical" }, {}, {}] };
 

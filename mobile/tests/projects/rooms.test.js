@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { listRoomsByProject } from "../../database/rooms";
-import { fillField, findButton, pressButton, renderProjectPage, selectOption } from "./support";
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { renderProjectPage } from "./renderProjects";
 
 const KITCHEN = { name: "Kitchen", zone: "Living area", roomType: "kitchen" };
 const BEDROOM = { name: "Bedroom", zone: "Living area", roomType: "bedroom" };
@@ -9,7 +10,9 @@ const HALL = { name: "Hall", zone: "Service area", roomType: "hall" };
 
 function expectStoredRooms(app, expectedRooms) {
   return waitFor(async () => {
-    expect(await listRoomsByProject(app.database, app.seeded.id)).toMatchObject(expectedRooms);
+    expect(await listRoomsByProject(app.database, app.seeded.project.id)).toMatchObject(
+      expectedRooms,
+    );
   });
 }
 

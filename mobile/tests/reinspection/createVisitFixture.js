@@ -2,26 +2,21 @@ import { readProjectTree } from "../../database/projectTree";
 import { getRecord } from "../../database/records";
 import { startVisit } from "../../database/visits";
 import { summarizeVisit } from "../../domain/visitSummary";
-import { createFakeDevice } from "../support/createFakeDevice";
-import { createTestDatabase } from "../support/createTestDatabase";
-import { addDefect, addPhoto, seedInspectedFlat } from "../support/seedInspectedFlat";
+import { createIncrementingClock, createTestPhone } from "../support/createTestDatabase";
+import { addDefect, addPhoto, seedInspection } from "../support/seedProject";
 
 /** A project whose kitchen has one defect with `defectFields`, on a strictly increasing clock. */
 export async function createVisitFixture(defectFields = {}) {
-  let elapsedSeconds = 0;
-  const getNow = () => new Date(Date.UTC(2026, 2, 9, 9, 0, elapsedSeconds++)).toISOString();
-  const device = createFakeDevice();
-  const database = await createTestDatabase({ device, getNow });
-  const flat = await seedInspectedFlat(database, { Kitchen: [defectFields] });
-  const { project } = flat;
-  const [defect] = flat.defects;
+  const phone = await createTestPhone({ getNow: createIncrementingClock(new Date(2026, 2, 9, 9)) });
+  const { project, room, defect } = await seedInspection(phone, { defects: [defectFields] });
+  const { database } = phone;
 
   return {
     database,
     project,
     defect,
-    addDefect: () => addDefect(database, flat.rooms[0]),
-    addPhoto: () => addPhoto(database, device, defect),
+    addDefect: () => addDefect(phone, room),
+    addPhoto: () => addPhoto(phone, defect),
     getStatus: async () => (await getRecord(database, "defects", defect.id)).status,
     getSummary: async (visitId) =>
       summarizeVisit(await readProjectTree(database, project.id), visitId),

@@ -1,17 +1,18 @@
-import { createDefect } from "../../database/defects";
 import { getVisitResult, setVisitResult } from "../../database/visitResults";
 import { finishVisit, startVisit } from "../../database/visits";
-import { setUpRealServer, setUpSyncedPhones, syncInOrder } from "../sync/fixtures";
+import { addDefect } from "../support/seedProject";
+import { setUpRealServer } from "../support/servers";
+import { setUpSyncedPhones, syncInOrder } from "../sync/syncPhones";
 
 const server = setUpRealServer();
 
 test("finishing a visit keeps a result that another phone recorded meanwhile", async () => {
-  const { phone, otherPhone, project, defect } = await setUpSyncedPhones(server);
+  const { phone, otherPhone, projectId, room } = await setUpSyncedPhones(server);
   const visit = await startVisit(phone.database, {
-    projectId: project.id,
+    projectId,
     visitDate: "2027-03-10",
   });
-  const lateDefect = await createDefect(otherPhone.database, { ...defect, id: undefined });
+  const lateDefect = await addDefect(otherPhone, room);
   await syncInOrder(phone, otherPhone, phone);
   const key = { visitId: visit.id, defectId: lateDefect.id };
 

@@ -4,7 +4,7 @@ import { getRecord, listRecords } from "../../database/records";
 import { getVisitResult, setVisitNote, setVisitResult } from "../../database/visitResults";
 import { deleteVisit, finishVisit, reopenVisit, setDefectStatus } from "../../database/visits";
 import { MAX_PHOTOS_PER_DEFECT } from "../../domain/limits";
-import { markAsReceived } from "../support/seedInspectedFlat";
+import { markAsReceived } from "../support/seedProject";
 import { createVisitFixture } from "./createVisitFixture";
 
 describe("a result", () => {
@@ -61,7 +61,7 @@ describe("a result", () => {
   test("cannot be recorded in a received project", async () => {
     const { database, project, startVisit } = await createVisitFixture();
     const key = await startVisit();
-    await markAsReceived(database, project);
+    await markAsReceived({ database }, project);
 
     await expect(setVisitResult(database, key, "fixed")).rejects.toMatchObject({
       code: "readOnly",

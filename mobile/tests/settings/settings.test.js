@@ -2,24 +2,21 @@ import { screen } from "@testing-library/react-native";
 
 import { getPackingList, getSeverityGuide } from "../../catalog/guides";
 import { insertRecord } from "../../database/records";
-import { fillField, findButton, pressButton, selectOption } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
-
-async function openSettings(app) {
-  await app.user.press(await screen.findByLabelText("Settings"));
-}
+import { fillField, findButton, pressButton, selectOption } from "../support/screenActions";
+import { openTab } from "../sync/syncScreens";
 
 test("the default signer survives a restart", async () => {
   const app = await renderApp();
-  await openSettings(app);
+  await openTab(app, "Settings");
   await pressButton(app, /^Default signer/);
   await fillField(app, "Signer name", " Inspector name ");
   await pressButton(app, "Save");
   await findButton(/^Default signer/);
 
   await app.restart();
-  await openSettings(app);
+  await openTab(app, "Settings");
 
   expect(await findButton("Default signer, Inspector name")).toBeOnTheScreen();
 });
@@ -45,7 +42,7 @@ test("the app follows a change of the phone's language", async () => {
 
 test("a chosen language overrides the phone's after a restart", async () => {
   const app = await renderApp();
-  await openSettings(app);
+  await openTab(app, "Settings");
   await pressButton(app, "Language, English");
   await selectOption(app, "Русский");
   await findButton("Язык, Русский");
@@ -58,17 +55,17 @@ test("a chosen language overrides the phone's after a restart", async () => {
 test("My defects shows how many are saved", async () => {
   const savedDefect = { categoryId: "walls", text: "Loose pipe box", severity: "minor" };
   const app = await renderApp({
-    seed: (database) => insertRecord(database, "savedDefects", savedDefect),
+    seed: ({ database }) => insertRecord(database, "savedDefects", savedDefect),
   });
 
-  await openSettings(app);
+  await openTab(app, "Settings");
 
   expect(await findButton("My defects, 1")).toBeOnTheScreen();
 });
 
 test("the guide says what to bring and what each severity means", async () => {
   const app = await renderApp();
-  await openSettings(app);
+  await openTab(app, "Settings");
 
   await pressButton(app, "Inspection guide");
 

@@ -1,12 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { findButton, pressButton } from "../projects/support";
 import { renderApp } from "../support/renderApp";
-import { createSender, setUpFakeApiServer } from "./createSender";
+import { findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
+import { openTab } from "../sync/syncScreens";
+import { createSender } from "./createSender";
 import { setUpFakeSockets } from "./setUpFakeSockets";
 import { findDisplayedShareId, renderSender, renderSharePage } from "./shareScreens";
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 const sockets = setUpFakeSockets();
 let sender;
 
@@ -61,7 +63,7 @@ test("the socket is closed in the background and reopened in the foreground", as
 test("the socket is closed at sign-out", async () => {
   const app = await renderConnectedApp();
 
-  await app.user.press(await screen.findByLabelText("Settings"));
+  await openTab(app, "Settings");
   await pressButton(app, "Sign out");
   await app.answerDialog("Sign out");
 

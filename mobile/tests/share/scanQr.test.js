@@ -2,15 +2,17 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { listRecords } from "../../database/records";
 import { formatShareCode } from "../../domain/shareCodes";
-import { fillField, findButton, pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
-import { createSender, setUpFakeApiServer } from "./createSender";
-import { findReadOnlyBanner, openScanner, renderScanner } from "./shareScreens";
+import { fillField, findButton, pressButton } from "../support/screenActions";
+import { setUpFakeApi } from "../support/servers";
+import { openTab } from "../sync/syncScreens";
+import { createSender } from "./createSender";
+import { findReadOnlyBanner, renderScanner } from "./shareScreens";
 
 const PHOTO_PATH = /\/photos\//;
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 let sender;
 let share;
 
@@ -34,7 +36,7 @@ async function enterCode(app, text) {
 async function scanAgain(app) {
   await findReadOnlyBanner();
   await pressButton(app, "Back");
-  await openScanner(app);
+  await openTab(app, "Scan QR");
   await app.scanQrCode(share.shareUrl);
 }
 

@@ -14,10 +14,11 @@ import { startVisit } from "../../database/visits";
 import { importShare } from "../../sync/shareImport";
 import { copySnapshot } from "../../sync/shareSnapshot";
 import { createSyncDevices } from "../support/createSyncDevice";
-import { addDefect, addFloorPlan, addPhoto } from "../support/seedInspectedFlat";
-import { createSender, setUpFakeApiServer } from "./createSender";
+import { addDefect, addFloorPlan, addPhoto } from "../support/seedProject";
+import { setUpFakeApi } from "../support/servers";
+import { createSender } from "./createSender";
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 let sender;
 let recipient;
 
@@ -42,7 +43,7 @@ async function listDefectLabels({ database }, projectId) {
 }
 
 test("the copy has the sender's photo, plan and PDF, byte for byte", async () => {
-  await addFloorPlan(sender.database, sender.device, sender.project);
+  await addFloorPlan(sender, sender.project);
   await sender.exportDocument("certificate");
 
   const projectId = await receiveShare(await sender.syncAndShare());
@@ -52,7 +53,7 @@ test("the copy has the sender's photo, plan and PDF, byte for byte", async () =>
 
 test("defects created in the same millisecond keep the sender's numbers", async () => {
   for (const text of "ABCDEFGH") {
-    await addDefect(sender.database, sender.rooms[1], { text, createdAt: "2026-01-09T10:00:00Z" });
+    await addDefect(sender, sender.rooms[1], { text, createdAt: "2026-01-09T10:00:00Z" });
   }
   const expectedLabels = await listDefectLabels(sender, sender.project.id);
 
@@ -62,10 +63,10 @@ test("defects created in the same millisecond keep the sender's numbers", async 
 });
 
 test("results, new defects and photos of a visit refer to the copy's visit", async () => {
-  const { database, device, project, rooms, defects } = sender;
+  const { database, project, rooms, defects } = sender;
   const visit = await startVisit(database, { projectId: project.id, visitDate: "2026-03-10" });
   await setVisitResult(database, { visitId: visit.id, defectId: defects[0].id }, "fixed");
-  await addPhoto(database, device, await addDefect(database, rooms[1]));
+  await addPhoto(sender, await addDefect(sender, rooms[1]));
 
   const projectId = await receiveShare(await sender.syncAndShare());
 

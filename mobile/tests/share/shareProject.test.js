@@ -4,16 +4,17 @@ import { deleteRecord } from "../../database/deletion";
 import { listDocumentExports } from "../../database/documentExports";
 import { readProjectTree } from "../../database/projectTree";
 import { importShare } from "../../sync/shareImport";
-import { findButton, pressButton } from "../projects/support";
 import { createSyncDevice, createSyncDevices } from "../support/createSyncDevice";
 import { renderApp } from "../support/renderApp";
-import { addDefect, seedInspectedFlat } from "../support/seedInspectedFlat";
-import { createSender, setUpFakeApiServer } from "./createSender";
+import { findButton, pressButton } from "../support/screenActions";
+import { addDefect, seedProject } from "../support/seedProject";
+import { setUpFakeApi } from "../support/servers";
+import { createSender } from "./createSender";
 import { findDisplayedShareId, openSharePage, renderSharePage } from "./shareScreens";
 
 const CHANGED_NOTICE = /^The project has changed/;
 
-const server = setUpFakeApiServer();
+const server = setUpFakeApi();
 let sender;
 
 beforeEach(async () => {
@@ -33,7 +34,7 @@ async function uncheckDocument(app, name) {
 
 describe("before there is a code", () => {
   test("a signed-out user is offered sign-in", async () => {
-    const app = await renderApp({ seed: (database) => seedInspectedFlat(database, {}) });
+    const app = await renderApp({ seed: seedProject });
     await openSharePage(app);
     await screen.findByText("Sign in to share");
 
@@ -96,7 +97,7 @@ describe("creating a code", () => {
 
   test("an outdated report is replaced by a new one", async () => {
     await sender.exportDocument("report");
-    await addDefect(sender.database, sender.rooms[1], { text: "Loose skirting" });
+    await addDefect(sender, sender.rooms[1], { text: "Loose skirting" });
 
     const share = await createCode(await renderSharePage(sender));
 
@@ -119,7 +120,7 @@ describe("creating a code", () => {
     const { database, device, rooms, defects } = sender;
     await sender.exportDocument("report");
     await deleteRecord(database, device.services.fileStore, "defects", defects[1].id);
-    await addDefect(database, rooms[0]);
+    await addDefect(sender, rooms[0]);
     const app = await renderSharePage(sender);
     await uncheckDocument(app, "Defect report");
     const share = await createCode(app);
@@ -182,7 +183,7 @@ describe("a live code", () => {
     ["an unsynced", () => {}],
     ["a synced", () => sender.sync()],
   ])("says that the project has changed after %s edit", async (_description, finishEdit) => {
-    await addDefect(sender.database, sender.rooms[1]);
+    await addDefect(sender, sender.rooms[1]);
     await finishEdit();
 
     await renderSharePage(sender);
@@ -191,7 +192,7 @@ describe("a live code", () => {
   });
 
   test("stays reachable beside the new code that replaces it", async () => {
-    await addDefect(sender.database, sender.rooms[1]);
+    await addDefect(sender, sender.rooms[1]);
     const app = await renderSharePage(sender);
     await pressButton(app, CHANGED_NOTICE);
     const newShare = await createCode(app);

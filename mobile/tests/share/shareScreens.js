@@ -1,16 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { renderApp } from "../support/renderApp";
+import { pressButton } from "../support/screenActions";
 import { seedSession } from "../support/seedSession";
+import { openTab } from "../sync/syncScreens";
 
 const DISPLAYED_CODE = /^\w{4} \w{4} \w{4}$/;
 
 export function renderSender({ device, account }) {
   return renderApp({
     device,
-    seed: (database, deviceServices) => seedSession(database, deviceServices, account),
+    seed: (phone) => seedSession(phone, account),
   });
 }
 
@@ -32,16 +33,12 @@ export async function findDisplayedShareId() {
   return codeText.props.children.replaceAll(" ", "");
 }
 
-export async function openScanner(app) {
-  await app.user.press(await screen.findByLabelText("Scan QR"));
-}
-
 /** Opens Scan QR on a new phone with no account. `switches` go to `createFakeDevice`. */
 export async function renderScanner(server, switches) {
   const app = await renderApp({
     device: createFakeDevice({ apiUrl: server.baseUrl, ...switches }),
   });
-  await openScanner(app);
+  await openTab(app, "Scan QR");
   return app;
 }
 

@@ -12,7 +12,7 @@ import { changeAppState, pressBackButton } from "./systemEvents";
 
 /**
  * Starts the whole app on `device` and resolves once the splash screen is gone.
- * `seed(database, deviceServices)` runs first; its result is returned as `seeded`.
+ * `seed({ database, device })` runs first; its result is returned as `seeded`.
  * The app opens on Projects, or with `isFirstLaunch` on Sign-in, with no database and no seed.
  */
 export async function renderApp({ seed, device = createFakeDevice(), isFirstLaunch } = {}) {
@@ -50,7 +50,7 @@ async function prepareDatabase(device, seed) {
   const database = await createTestDatabase({ device });
   const { session } = await readSettings(database);
   if (!session) await saveSetting(database, "session", { user: null, isOnboarded: true });
-  return seed?.(database, device.services);
+  return seed?.({ database, device });
 }
 
 async function launchApp(device) {

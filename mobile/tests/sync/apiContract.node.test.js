@@ -7,7 +7,9 @@ import { downloadFile, uploadFile } from "../../api/files";
 import { fetchChanges, pushBatch } from "../../api/sync";
 import { COLLECTION_NAMES, toSyncRecord } from "../../database/collections";
 import { createSyncDevice } from "../support/createSyncDevice";
-import { addInspection, editDefect, removeRecord, setUpFakeApi, setUpRealServer } from "./fixtures";
+import { seedInspection } from "../support/seedProject";
+import { setUpFakeApi, setUpRealServer } from "../support/servers";
+import { editDefect, removeRecord } from "./syncPhones";
 
 // The app's screens are tested against the stand-in. These tests show that it answers like the server.
 describe.each([
@@ -22,7 +24,7 @@ describe.each([
     phone = await createSyncDevice({ apiUrl: server.baseUrl, ...account });
     client = createApiClient(phone.device.services, account);
     anonymousClient = createApiClient(phone.device.services);
-    ({ project, defect, photo } = await addInspection(phone, { photoCount: 1 }));
+    ({ project, defect, photo } = await seedInspection(phone, { photoCount: 1 }));
     await phone.sync();
   });
 

@@ -1,14 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { insertRecord } from "../../database/records";
-import { findButton, pressButton } from "../projects/support";
-import { findHeading, openTab, renderSignedInApp } from "./appSupport";
-import { addInspection, readDefect, removeRecord, setUpFakeApi } from "./fixtures";
+import { findButton, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
+import { setUpFakeApi } from "../support/servers";
+import { readDefect, removeRecord } from "./syncPhones";
+import { findHeading, openTab, renderSignedInApp } from "./syncScreens";
 
 const server = setUpFakeApi();
 
 async function seedConflicts(phone, olderValuesList) {
-  const { project, defect } = await addInspection(phone);
+  const { project, defect } = await seedInspection(phone);
   const fields = { projectId: project.id, recordType: "defects", recordId: defect.id };
   for (const olderValues of olderValuesList) {
     await insertRecord(phone.database, "conflicts", { ...fields, olderValues });

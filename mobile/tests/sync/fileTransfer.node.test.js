@@ -1,15 +1,13 @@
+import { addPhoto } from "../support/seedProject";
+import { PHOTO_PATH, PULL_PATH, setUpFakeApi } from "../support/servers";
 import {
-  addPhoto,
   hasPhotoFile,
-  PHOTO_PATH,
-  PULL_PATH,
   readPhoto,
   removeRecord,
-  setUpFakeApi,
   setUpSyncedPhones,
   setUpUnsyncedPhones,
   syncInOrder,
-} from "./fixtures";
+} from "./syncPhones";
 
 const server = setUpFakeApi();
 

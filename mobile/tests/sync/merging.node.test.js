@@ -9,17 +9,16 @@ import { updateColumns } from "../../database/rows";
 import { listRefusedRecords } from "../../database/unsyncedWork";
 import { buildCatalogDefectFields } from "../../domain/defects";
 import { MAX_LENGTHS } from "../../domain/limits";
+import { PUSH_PATH, setUpRealServer } from "../support/servers";
 import {
   editDefect,
   hasPhotoFile,
-  PUSH_PATH,
   readDefect,
   removeRecord,
   runDuringRequest,
-  setUpRealServer,
   setUpSyncedPhones,
   syncInOrder,
-} from "./fixtures";
+} from "./syncPhones";
 
 const server = setUpRealServer();
 

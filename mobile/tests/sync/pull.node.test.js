@@ -1,18 +1,17 @@
+import { listRecords, updateRecord } from "../../database/records";
 import { readSyncAccount } from "../../database/syncAccounts";
 import { createSyncDevices } from "../support/createSyncDevice";
+import { seedInspection } from "../support/seedProject";
+import { PULL_PATH, setUpFakeApi } from "../support/servers";
 import {
-  addInspection,
   editDefect,
-  PULL_PATH,
   readDefect,
   readPhoto,
   runDuringRequest,
-  setUpFakeApi,
   setUpSyncedPhones,
   setUpUnsyncedPhones,
   syncInOrder,
-} from "./fixtures";
-import { listRecords, updateRecord } from "../../database/records";
+} from "./syncPhones";
 
 const server = setUpFakeApi();
 const PAGE_SIZE = 500;
@@ -43,7 +42,7 @@ test("children that arrive a page before their room get its project", async () =
     photoCount: 1,
   });
   await phone.sync();
-  await addInspection(phone, { defectCount: PAGE_SIZE });
+  await seedInspection(phone, { defectCount: PAGE_SIZE });
   await phone.sync();
   await updateRecord(phone.database, "rooms", defect.roomId, { done: true });
 
@@ -70,7 +69,7 @@ test("an unfinished pull does not count as the last sync", async () => {
 test("a sync runs as many SQL statements for 200 defects as for 2", async () => {
   async function countStatements(defectCount) {
     const [phone] = await createSyncDevices(server, 1);
-    await addInspection(phone, { defectCount });
+    await seedInspection(phone, { defectCount });
     const spies = ["runAsync", "getAllAsync", "getFirstAsync"].map((methodName) =>
       jest.spyOn(phone.database.connection, methodName),
     );

@@ -3,18 +3,16 @@ import { insertRecord, listRecords } from "../../database/records";
 import { countUnsyncedRecords, listRefusedRecords } from "../../database/unsyncedWork";
 import { MAX_LOGO_BASE64_LENGTH } from "../../domain/limits";
 import { createSyncDevices } from "../support/createSyncDevice";
+import { addPhoto } from "../support/seedProject";
+import { listPushedBatches, PUSH_PATH, setUpFakeApi } from "../support/servers";
 import {
-  addPhoto,
   editDefect,
-  listPushedBatches,
-  PUSH_PATH,
   readDefect,
   removeRecord,
   runDuringRequest,
-  setUpFakeApi,
   setUpSyncedPhones,
   setUpUnsyncedPhones,
-} from "./fixtures";
+} from "./syncPhones";
 
 const server = setUpFakeApi();
 

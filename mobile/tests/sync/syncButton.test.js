@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { findButton, pressButton } from "../projects/support";
+import { findButton, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
+import { listPushedBatches, PUSH_PATH, setUpFakeApi } from "../support/servers";
 import {
   findHeading,
   openTab,
@@ -8,15 +10,14 @@ import {
   renderSignedInApp,
   renderSignedOutApp,
   syncFromProjects,
-} from "./appSupport";
-import { addInspection, listPushedBatches, PUSH_PATH, setUpFakeApi } from "./fixtures";
+} from "./syncScreens";
 
 const server = setUpFakeApi();
 
 test("the result counts what was sent, uploaded and received", async () => {
-  const app = await renderSignedInApp(server, (phone) => addInspection(phone, { photoCount: 2 }));
+  const app = await renderSignedInApp(server, (phone) => seedInspection(phone, { photoCount: 2 }));
   const otherPhone = await pullToNewPhone(server, app.account);
-  await addInspection(otherPhone, { title: "Studio 407" });
+  await seedInspection(otherPhone, { title: "Studio 407" });
   await otherPhone.sync();
 
   await pressButton(app, "Sync, 5 changes to send");
@@ -45,7 +46,7 @@ test("Settings shows the time of the last sync", async () => {
 });
 
 test("a failed upload is counted, with its cause", async () => {
-  const app = await renderSignedInApp(server, (phone) => addInspection(phone, { photoCount: 3 }));
+  const app = await renderSignedInApp(server, (phone) => seedInspection(phone, { photoCount: 3 }));
   server.addFault({ method: "PUT", count: 1, status: 413, errorCode: "quota_exceeded" });
 
   await pressButton(app, /^Sync/);

@@ -2,7 +2,8 @@ import { insertRecord } from "../../database/records";
 import { updateColumns } from "../../database/rows";
 import { getLocalPath } from "../../sync/filePaths";
 import { buildJpeg } from "../support/jpeg";
-import { setUpRealServer, setUpUnsyncedPhones } from "./fixtures";
+import { setUpRealServer } from "../support/servers";
+import { setUpUnsyncedPhones } from "./syncPhones";
 
 const server = setUpRealServer();
 

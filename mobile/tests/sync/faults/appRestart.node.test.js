@@ -1,4 +1,5 @@
-import { setUpRealServer, setUpUnsyncedPhones } from "../fixtures";
+import { setUpRealServer } from "../../support/servers";
+import { setUpUnsyncedPhones } from "../syncPhones";
 import { expectRecovery } from "./expectRecovery";
 
 // Each test repeats a whole sync once per commit.

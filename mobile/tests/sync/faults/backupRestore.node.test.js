@@ -3,18 +3,17 @@ import { mkdir, mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { addPhoto } from "../../support/seedProject";
+import { SERVER_START_TIMEOUT_MS, setUpRealServer } from "../../support/servers";
 import {
-  addPhoto,
   editDefect,
   hasPhotoFile,
   readDefect,
   readPhoto,
   removeRecord,
-  SERVER_START_TIMEOUT_MS,
-  setUpRealServer,
   setUpUnsyncedPhones,
   syncInOrder,
-} from "../fixtures";
+} from "../syncPhones";
 import { runProgram } from "./postgres";
 
 const SERVER_DIRECTORY = path.resolve(__dirname, "../../../../server");

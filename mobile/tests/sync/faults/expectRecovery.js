@@ -1,7 +1,7 @@
 import { countConflicts } from "../../../database/conflicts";
 import { listRecords } from "../../../database/records";
 import { countUnsyncedRecords } from "../../../database/unsyncedWork";
-import { hasPhotoFile, syncInOrder } from "../fixtures";
+import { hasPhotoFile, syncInOrder } from "../syncPhones";
 
 /** Syncs both phones of `fixture` and checks that each holds the inspection exactly once. */
 export async function expectRecovery({ phone, otherPhone, defect, photos }) {

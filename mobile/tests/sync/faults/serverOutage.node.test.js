@@ -1,7 +1,8 @@
 import { rename, rm, writeFile } from "node:fs/promises";
 
 import { startTestServer } from "../../../../dev/server/testServer";
-import { PHOTO_PATH, PUSH_PATH, SERVER_START_TIMEOUT_MS, setUpUnsyncedPhones } from "../fixtures";
+import { PHOTO_PATH, PUSH_PATH, SERVER_START_TIMEOUT_MS } from "../../support/servers";
+import { setUpUnsyncedPhones } from "../syncPhones";
 import { expectRecovery } from "./expectRecovery";
 import { findPostgresAddress, lockAccount } from "./postgres";
 import { startTcpProxy } from "./tcpProxy";

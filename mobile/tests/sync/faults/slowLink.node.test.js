@@ -1,12 +1,8 @@
 import { createSyncDevices } from "../../support/createSyncDevice";
 import { buildJpeg } from "../../support/jpeg";
-import {
-  addInspection,
-  PHOTO_PATH,
-  PUSH_PATH,
-  setUpFakeApi,
-  setUpUnsyncedPhones,
-} from "../fixtures";
+import { seedInspection } from "../../support/seedProject";
+import { PHOTO_PATH, PUSH_PATH, setUpFakeApi } from "../../support/servers";
+import { setUpUnsyncedPhones } from "../syncPhones";
 import { startTcpProxy } from "./tcpProxy";
 
 const server = setUpFakeApi();
@@ -23,7 +19,7 @@ describe("at 100 kbit/s", () => {
     const target = { host: "127.0.0.1", port: Number(new URL(server.baseUrl).port) };
     proxy = await startTcpProxy(target, { bytesPerSecond: LINK_BYTES_PER_SECOND });
     [phone, otherPhone] = await createSyncDevices(server, 2, `http://127.0.0.1:${proxy.port}`);
-    const { photo } = await addInspection(phone, { photoCount: 1 });
+    const { photo } = await seedInspection(phone, { photoCount: 1 });
     phone.device.writeStoredFile(photo.localPath, Buffer.concat([buildJpeg()], PHOTO_BYTES));
   });
   afterEach(() => proxy.stop());

@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 
 import { COLLECTIONS, toSyncRecord } from "../../../database/collections";
 import { countUnsyncedRecords } from "../../../database/unsyncedWork";
-import { setUpRealServer } from "../fixtures";
+import { setUpRealServer } from "../../support/servers";
 import { history } from "./arbitraries";
 import { getFilePath } from "./oracle";
 import { readLiveRows } from "./phoneContent";

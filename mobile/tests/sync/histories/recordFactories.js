@@ -4,10 +4,10 @@ import { createFloorPlan } from "../../../database/floorPlans";
 import { insertRecord } from "../../../database/records";
 import { selectRow, updateColumns } from "../../../database/rows";
 import { storeNumbers } from "../../../database/storedNumbers";
-import { getOpenVisit, startVisit } from "../../../database/visits";
 import { setVisitNote } from "../../../database/visitResults";
+import { getOpenVisit, startVisit } from "../../../database/visits";
 import { getLocalPath } from "../../../sync/filePaths";
-import { addPhoto } from "../fixtures";
+import { addPhoto } from "../../support/seedProject";
 
 const DATE = "2027-01-09";
 const DEFECT_FIELDS = { categoryId: "walls", severity: "major" };

@@ -2,7 +2,8 @@ import { omit, sumBy } from "es-toolkit";
 
 import { ApiError, createResponseError } from "../../../api/errors";
 import { createSyncDevice } from "../../support/createSyncDevice";
-import { PUSH_PATH, syncInOrder } from "../fixtures";
+import { PUSH_PATH } from "../../support/servers";
+import { syncInOrder } from "../syncPhones";
 import { PHONE_COUNT } from "./arbitraries";
 import { createOracle } from "./oracle";
 import { RECORD_FACTORIES } from "./recordFactories";

@@ -3,7 +3,7 @@ import { listConflicts, resolveConflicts, restoreOlderValues } from "../../../da
 import { updateRecord } from "../../../database/records";
 import { selectRowsByIds } from "../../../database/rows";
 import { deleteVisit, getVisit } from "../../../database/visits";
-import { removeRecord } from "../fixtures";
+import { removeRecord } from "../syncPhones";
 import { findWords, TYPED_FIELDS } from "./oracle";
 import { listLiveRows, readLiveRows } from "./phoneContent";
 import { RECORD_FACTORIES } from "./recordFactories";

@@ -1,24 +1,23 @@
 import { screen } from "@testing-library/react-native";
 
 import { scopeToOwner } from "../../database/connection";
-import { fillField, pressButton } from "../projects/support";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { createSyncDevice } from "../support/createSyncDevice";
 import { renderApp } from "../support/renderApp";
+import { fillField, pressButton } from "../support/screenActions";
+import { seedInspection } from "../support/seedProject";
 import { seedSession } from "../support/seedSession";
-import { addInspection } from "./fixtures";
 
 /**
  * Starts the app signed in to a new account, after `seed(phone)`. `app.account` is the account, and
- * `app.getPhone()` gives the fixtures access to the app's data.
+ * `app.getPhone()` returns the `{ database, device }` of the running app.
  */
-export async function renderSignedInApp(server, seed = addInspection) {
+export async function renderSignedInApp(server, seed = seedInspection) {
   const account = await server.createAccount({ sessionCount: 2 });
   const device = createFakeDevice({ apiUrl: server.baseUrl });
   const app = await renderApp({
     device,
-    seed: async (database, deviceServices) =>
-      seed({ device, database: await seedSession(database, deviceServices, account) }),
+    seed: async (phone) => seed(await seedSession(phone, account)),
   });
   const getPhone = () => ({ device, database: scopeToOwner(app.database, account.user.id) });
   return Object.assign(app, { account, getPhone });
@@ -26,7 +25,7 @@ export async function renderSignedInApp(server, seed = addInspection) {
 
 export function renderSignedOutApp(server) {
   const device = createFakeDevice({ apiUrl: server.baseUrl });
-  return renderApp({ device, seed: (database) => addInspection({ device, database }) });
+  return renderApp({ device, seed: seedInspection });
 }
 
 /** Returns another phone of `account` that has pulled everything on the server. */
