@@ -1,6 +1,7 @@
 import { createDefect } from "./defects";
 import { listPhotos } from "./photos";
-import { selectRows } from "./rows";
+import { applyEdit } from "./records";
+import { selectRows, upsertRows } from "./rows";
 
 const HAS_CONTENT = "(text != '' OR EXISTS (SELECT 1 FROM photos WHERE defectId = defects.id))";
 
@@ -29,4 +30,22 @@ export async function listUnfinishedDrafts(database, roomId) {
   return Promise.all(
     drafts.map(async (draft) => ({ ...draft, photos: await listPhotos(database, draft.id) })),
   );
+}
+
+/**
+ * Undoes the pulled delete of a room or project that holds a draft with text or a photo. The server
+ * cannot, because a draft is never pushed. The base stays the tombstone, so the push is a restore.
+ */
+export async function restoreDraftAncestors(transaction) {
+  for (const [tableName, idColumn] of Object.entries({ projects: "projectId", rooms: "roomId" })) {
+    const tombstones = await selectRows(
+      transaction,
+      tableName,
+      `ownerId = ? AND deleted = 1 AND EXISTS (SELECT 1 FROM defects
+         WHERE ${idColumn} = ${tableName}.id AND isDraft = 1 AND ${HAS_CONTENT})`,
+      [transaction.ownerId],
+    );
+    const rows = tombstones.map((row) => applyEdit(row, { deleted: false }, transaction.getNow()));
+    await upsertRows(transaction, tableName, rows);
+  }
 }

@@ -1,6 +1,7 @@
 import { isEqual, keyBy } from "es-toolkit";
 
 import { COLLECTION_NAMES, COLLECTIONS, toSyncRecord } from "./collections";
+import { restoreDraftAncestors } from "./draftDefects";
 import { selectRowsByIds, upsertRows } from "./rows";
 import { updateSyncAccount } from "./syncAccounts";
 import { getPulledFileColumns, releaseDeletedFiles } from "./syncFiles";
@@ -69,6 +70,7 @@ export function storePulledPage(database, page) {
       changeCount += await storeRecords(transaction, collectionName, page[collectionName]);
     }
     await backfillProjectIds(transaction);
+    await restoreDraftAncestors(transaction);
     await updateSyncAccount(transaction, { cursor: page.cursor });
     return changeCount;
   });
