@@ -6,6 +6,7 @@ import { storeNumbers } from "../database/storedNumbers";
 import { findCurrentExport } from "../documents/currentExport";
 import { AppError } from "../domain/errors";
 import { CURRENT_REPORT_KEY } from "../domain/shareDocuments";
+import { hasUnpulledChanges } from "../sync/pull";
 import { useApiRequest } from "./useApiRequest";
 import { useAsyncAction } from "./useAsyncAction";
 import { useDatabase } from "./useDatabase";
@@ -32,7 +33,7 @@ function explainSyncFailure(project, { errorCode, uploads, downloads }) {
 export function useCreateShare(projectId, onCreated) {
   const database = useDatabase();
   const sendRequest = useApiRequest();
-  const { startSync, hasRemoteChanges, progress: syncProgress } = useSync();
+  const { startSync, progress: syncProgress } = useSync();
   const { runExport, progress: reportProgress } = useExportDocument();
   const [step, setStep] = useState("sync");
   const [errorCode, setErrorCode] = useState(null);
@@ -59,8 +60,9 @@ export function useCreateShare(projectId, onCreated) {
 
   async function runSteps(documentOptions) {
     setStep("sync");
-    // A retry always syncs: only a pull reveals a record or file that the server has lost.
-    await syncProject({ isForced: hasRemoteChanges || errorCode !== null });
+    // The snapshot is made from the server's records, so the report must include them all.
+    const isBehind = await sendRequest((client) => hasUnpulledChanges({ database, client }));
+    await syncProject({ isForced: isBehind });
 
     setStep("report");
     // A snapshot has no tombstones, so the recipient could not derive the sender's numbers.

@@ -18,3 +18,14 @@ export async function pullChanges(context, onReceived) {
   await completePull(context.database);
   await deleteQueuedFiles(context.database, context.deviceServices.fileStore);
 }
+
+/** Whether the server has changes after this phone's cursor. Stores nothing. */
+export async function hasUnpulledChanges({ database, client }) {
+  const { cursor } = await readSyncAccount(database);
+  try {
+    return (await fetchChanges(client, cursor)).cursor !== cursor;
+  } catch (error) {
+    if (error.errorCode === "epoch_changed") return true;
+    throw error;
+  }
+}

@@ -3,12 +3,14 @@ import { act, screen } from "@testing-library/react-native";
 import { deleteRecord } from "../../database/deletion";
 import { listDocumentExports } from "../../database/documentExports";
 import { readProjectTree } from "../../database/projectTree";
+import { getRecord } from "../../database/records";
 import { importShare } from "../../sync/shareImport";
 import { createSyncDevice, createSyncDevices } from "../support/createSyncDevice";
 import { renderApp } from "../support/renderApp";
 import { findButton, pressButton } from "../support/screenActions";
 import { addDefect, seedProject } from "../support/seedProject";
 import { setUpFakeApi } from "../support/servers";
+import { pullToNewPhone } from "../sync/syncScreens";
 import { createSender } from "./createSender";
 import { findDisplayedShareId, openSharePage, renderSharePage } from "./shareScreens";
 
@@ -83,7 +85,7 @@ describe("creating a code", () => {
     expect(screen.getByText(/^Valid until .+, \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
-  test("a synced project with a current report needs no print and no sync", async () => {
+  test("a synced project with a current report needs no print and no push", async () => {
     await sender.exportDocument("report");
     await sender.sync();
     const requestCount = server.requests.length;
@@ -91,7 +93,7 @@ describe("creating a code", () => {
     await createCode(await renderSharePage(sender), "Create QR code");
 
     const posts = server.requests.slice(requestCount).filter(({ method }) => method === "POST");
-    expect(posts.map(({ path }) => path)).toEqual(["/shares"]);
+    expect(posts.map(({ path }) => path)).toEqual(["/sync/pull", "/shares"]);
     expect(sender.device.printedHtml).toHaveLength(1);
   });
 
@@ -103,6 +105,19 @@ describe("creating a code", () => {
 
     const [report] = await listDocumentExports(sender.database, sender.project.id);
     expect(share.documentExportIds).toEqual([report.id]);
+    expect(sender.device.readStoredFile(report.filePath).toString()).toContain("Loose skirting");
+  });
+
+  test("the report has a defect that another phone synced while the socket was down", async () => {
+    await sender.exportDocument("report");
+    await sender.sync();
+    const otherPhone = await pullToNewPhone(server, sender.account);
+    await addDefect(otherPhone, sender.rooms[1], { text: "Loose skirting" });
+    await otherPhone.sync();
+
+    const share = await createCode(await renderSharePage(sender), "Create QR code");
+
+    const report = await getRecord(sender.database, "documentExports", share.documentExportIds[0]);
     expect(sender.device.readStoredFile(report.filePath).toString()).toContain("Loose skirting");
   });
 
