@@ -12,24 +12,24 @@ const MIN_UPLOAD_BYTES_PER_MS = 4;
  */
 async function runWithIdleTimeout({ signal, timeoutMs }, transfer) {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  let timer = setTimeout(abort, timeoutMs);
+  const abortTransfer = () => controller.abort();
+  let timer = setTimeout(abortTransfer, timeoutMs);
 
   function restartTimeout(extraMs = 0) {
     // A throttled progress event can arrive after the transfer has ended.
     if (timer === null) return;
     clearTimeout(timer);
-    timer = setTimeout(abort, timeoutMs + extraMs);
+    timer = setTimeout(abortTransfer, timeoutMs + extraMs);
   }
 
-  if (signal?.aborted) abort();
-  signal?.addEventListener("abort", abort);
+  if (signal?.aborted) abortTransfer();
+  signal?.addEventListener("abort", abortTransfer);
   try {
     return await transfer(controller.signal, restartTimeout);
   } finally {
     clearTimeout(timer);
     timer = null;
-    signal?.removeEventListener("abort", abort);
+    signal?.removeEventListener("abort", abortTransfer);
   }
 }
 

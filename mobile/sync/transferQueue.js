@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import { AppError } from "../domain/errors";
 
 const PARALLEL_TRANSFER_COUNT = 3;
-// On a dead link every remaining file would otherwise wait for its own timeout.
+// Without a connection every remaining file would otherwise wait for its own timeout.
 const MAX_CONSECUTIVE_CONNECTION_FAILURES = 2 * PARALLEL_TRANSFER_COUNT;
 
 /** `photoCount` is the part of `totalCount` that is photos; `errorCode` is the last failure's. */

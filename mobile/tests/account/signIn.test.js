@@ -106,7 +106,7 @@ test("an account is created with the mailed code, typed with a space", async () 
   expect(await findButton("Inspector name, new@example.com")).toBeOnTheScreen();
 });
 
-test("a wrong code is refused with a way forward", async () => {
+test("a wrong code is refused with an explanation", async () => {
   const app = await launchForFirstTime();
   await requestRegistrationCode(app);
 

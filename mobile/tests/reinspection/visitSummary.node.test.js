@@ -105,7 +105,7 @@ test("a finished visit's summary is unchanged by later edits and visits", async 
   expect(await readFindings()).toEqual(expectedFindings);
 });
 
-test("a visit started on another device closes the earlier one for good", async () => {
+test("a visit started on another device closes the earlier one permanently", async () => {
   const { database, project, startVisit } = await createVisitFixture();
   await startVisit();
   const fields = { projectId: project.id, visitDate: "2026-03-10" };

@@ -27,7 +27,7 @@ test("the default is the latest document of each type, with all its parts", () =
   expect(listDefaultPartIds(REPORT_PARTS)).toEqual([["part1", "part2"], ["newCertificate"]]);
 });
 
-test("an outdated report gives way to one that is yet to be made", () => {
+test("an outdated report is not the default", () => {
   expect(listDefaultPartIds([])).toEqual([[], ["newCertificate"]]);
 });
 

@@ -50,7 +50,7 @@ test("one dropped upload stops no other", async () => {
   expect(await phone.sync()).toMatchObject({ uploads: { doneCount: 4, failedCount: 1 } });
 });
 
-test("the remaining uploads are not tried once the link is dead", async () => {
+test("the remaining uploads are not tried after consecutive connection failures", async () => {
   const { phone } = await setUpUnsyncedPhones(server, { photoCount: 10 });
   server.addFault({ method: "PUT", dropConnection: true });
 

@@ -63,7 +63,7 @@ test("a project is in conflict until one phone has reviewed it", async () => {
   expect(await readSyncState()).toBe("synced");
 });
 
-test("an unseen edit brings back a deleted project with its photo", async () => {
+test("an unseen edit restores a deleted project with its photo", async () => {
   const { phone, otherPhone, project, defect, photo } = await setUpSyncedPhones(server, {
     photoCount: 1,
   });
@@ -103,7 +103,7 @@ test("a stale editor saved during the push after an epoch change loses no text",
   expect(await readDefect(phone, defect)).toMatchObject({ text: "Typed", comment: "Unseen text" });
 });
 
-test("a comment of the greatest length, in four-byte characters, arrives whole", async () => {
+test("a comment of the maximum length, in four-byte characters, arrives whole", async () => {
   const { phone, otherPhone, defect } = await setUpSyncedPhones(server);
   const comment = "𝄞".repeat(MAX_LENGTHS.comment);
   await editDefect(phone, defect, { comment });
@@ -130,7 +130,7 @@ test("a refused record blocks no other", async () => {
   expect((await getRecord(otherPhone.database, "projects", project.id)).title).toBe("Flat 14");
 });
 
-test("a corrected record catches up with the edits that its pulls skipped", async () => {
+test("a corrected record receives the edits that its pulls skipped", async () => {
   const { phone, defect } = await setUpRefusedDefect();
 
   await editDefect(phone, defect, { comment: "Short" });

@@ -16,7 +16,7 @@ import {
 const server = setUpFakeApi();
 const PAGE_SIZE = 500;
 
-test("a pull skips a row that was edited while the page was on its way", async () => {
+test("a pull skips a row that was edited during its request", async () => {
   const { phone, otherPhone, defect } = await setUpSyncedPhones(server);
   await editDefect(otherPhone, defect, { text: "Other phone" });
   await otherPhone.sync();

@@ -31,7 +31,7 @@ describe.each([
   ["a photo", setUpPhoto, 10 * MEBIBYTE],
   ["a PDF", setUpDocument, 50 * MEBIBYTE],
 ])("%s", (_, setUpPhone, maxByteCount) => {
-  test("of the greatest size uploads", async () => {
+  test("of the maximum size uploads", async () => {
     const phone = await setUpPhone(maxByteCount);
 
     expect(await phone.sync()).toMatchObject({ uploads: { doneCount: 1 } });

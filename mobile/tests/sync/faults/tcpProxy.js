@@ -6,7 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 const THROTTLE_SLICE_BYTES = 1000;
 
 function createThrottle(bytesPerSecond) {
-  return async function* throttle(source) {
+  return async function* throttleChunks(source) {
     for await (const chunk of source) {
       for (let offset = 0; offset < chunk.length; offset += THROTTLE_SLICE_BYTES) {
         const slice = chunk.subarray(offset, offset + THROTTLE_SLICE_BYTES);
