@@ -1,7 +1,11 @@
 import { markupColors, tones } from "../../mobile/styles/tokens";
+import { signIn, syncProjects } from "../support/accounts";
 import { createSolidImage, findRelativeBounds } from "../support/colorBounds";
+import { exportDocumentAt } from "../support/documents";
 import { expect, test } from "../support/fixtures";
-import { renderPdfPageWith } from "../support/renderPdfPageWith";
+import { getButton, pressButton } from "../support/locators";
+import { renderPdfPageWith } from "../support/pdf";
+import { launchWithDefect } from "../support/sampleProjects";
 
 // Positions are measured in rendered pixels, on images of colors that the app never uses.
 
@@ -23,7 +27,6 @@ const IMAGE_SIZES = {
   landscape: { width: 2000, height: 1300 },
 };
 
-const getButton = ({ page }, name) => page.getByRole("button", { name, exact: true });
 const getPlan = ({ page }) => page.getByRole("img", { name: "Floor plan" });
 const measureArrow = (image) => findRelativeBounds(image, markupColors.red, PHOTO_COLOR);
 const measurePin = (image) => findRelativeBounds(image, tones.major.fill, PLAN_COLOR);
@@ -34,45 +37,29 @@ function expectBounds(bounds, expectedBounds) {
   }
 }
 
-async function seedDefect({ database, importModule }) {
-  const { createProject } = await importModule("database/projects");
-  const { createRoom } = await importModule("database/rooms");
-  const { createDefect } = await importModule("database/defects");
-  const project = await createProject(database, { title: "Flat 12", inspectionDate: "2026-01-09" });
-  const room = await createRoom(database, { projectId: project.id, name: "Kitchen" });
-  const fields = { roomId: room.id, categoryId: "walls", text: "Scratch", severity: "major" };
-  return { projectId: project.id, defectId: (await createDefect(database, fields)).id };
-}
-
-async function signInAndSync(phone, { email, password }) {
-  const { page } = phone;
+async function signInAndSync(phone, account) {
   await phone.restart();
   await phone.navigate("SignIn");
-  await getButton(phone, "Sign in").click();
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await getButton(phone, "Sign in").click();
-  await getButton(phone, /^Sync/).click();
-  await expect(page.getByRole("heading", { name: "Everything is synced" })).toBeVisible();
-  await getButton(phone, "Close").click();
+  await signIn(phone, account);
+  await syncProjects(phone);
 }
 
 async function addPhotoWithArrow(phone, imageSize) {
   const photo = await createSolidImage(imageSize, PHOTO_COLOR);
-  await getButton(phone, /^Add photo/).click();
+  await pressButton(phone, /^Add photo/);
   await phone.pickFromGallery(getButton(phone, "Choose from gallery"), [photo]);
   await expect(phone.page.getByText(/Photo added/)).toBeVisible();
-  await getButton(phone, "Done").click();
-  await getButton(phone, /^Photo 1 of 1/).click();
-  await getButton(phone, "Mark up").click();
+  await pressButton(phone, "Done");
+  await pressButton(phone, /^Photo 1 of 1/);
+  await pressButton(phone, "Mark up");
   await phone.draw(phone.page.getByRole("img", { name: /^Photo with/ }), [ARROW_TAIL, ARROW_TIP]);
-  await getButton(phone, "Done").click();
-  await getButton(phone, "Close").click();
+  await pressButton(phone, "Done");
+  await pressButton(phone, "Close");
 }
 
 async function addPlan(phone, imageSize) {
   const plan = await createSolidImage(imageSize, PLAN_COLOR);
-  await getButton(phone, "Place on the plan").click();
+  await pressButton(phone, "Place on the plan");
   await phone.pickFromGallery(getButton(phone, "Choose from gallery"), [plan]);
   await expect(getPlan(phone)).toBeVisible();
 }
@@ -85,7 +72,7 @@ async function placePin(phone, position) {
 async function expectPositionsOnScreen(phone, { projectId, defectId }) {
   const { page } = phone;
   await phone.navigate("DefectDetail", { defectId });
-  await getButton(phone, /^Photo 1 of 1/).click();
+  await pressButton(phone, /^Photo 1 of 1/);
   await expect(async () => {
     expectBounds(await measureArrow(await page.screenshot()), ARROW_BOUNDS);
   }).toPass({ timeout: 20_000 });
@@ -101,9 +88,7 @@ function expectPinOnScreen({ page }, [x, y]) {
 }
 
 async function expectPositionsInReport(phone, { projectId }) {
-  await phone.navigate("Documents", { projectId });
-  await getButton(phone, "Export PDF").click();
-  const { bytes } = await phone.takeSharedFile();
+  const bytes = await exportDocumentAt(phone, { projectId });
 
   expectBounds(await measureArrow(renderPdfPageWith(bytes, "Photo appendix")), ARROW_BOUNDS);
   expectBounds(await measurePin(renderPdfPageWith(bytes, "Floor plan")), {
@@ -113,7 +98,7 @@ async function expectPositionsInReport(phone, { projectId }) {
 }
 
 async function openDefect(launchPhone, options) {
-  const phone = await launchPhone({ ...options, seed: seedDefect });
+  const phone = await launchWithDefect(launchPhone, options);
   await phone.navigate("DefectDetail", { defectId: phone.seeded.defectId });
   return phone;
 }
@@ -151,11 +136,11 @@ test.describe("on a zoomed plan", () => {
     const phone = await openDefect(launchPhone);
     await addPlan(phone, IMAGE_SIZES.landscape);
     const planWidth = await getWidth(getPlan(phone));
-    await getButton(phone, "Zoom in").click();
+    await pressButton(phone, "Zoom in");
     await expect.poll(() => getWidth(getPlan(phone))).toBe(2 * planWidth);
 
     await placePin(phone, POSITION);
-    await getButton(phone, "Show the whole plan").click();
+    await pressButton(phone, "Show the whole plan");
 
     await expectPinOnScreen(phone, POSITION);
   });

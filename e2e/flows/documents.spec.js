@@ -1,57 +1,50 @@
-import { drawSignature, exportPdf, tapButton } from "../support/documents";
+import { drawSignature, exportPdf } from "../support/documents";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/locators";
 import { extractPdfText } from "../support/pdf";
+import { seedProjects } from "../support/seeds";
 
-async function seedFlat({ database, importModule }) {
-  const { insertRecord } = importModule("database/records");
-  const { id: projectId } = await insertRecord(database, "projects", {
-    title: "Flat 12",
-    inspectionDate: "2027-01-09",
-    clientName: "Client name",
-    areaM2: 64.2,
-  });
-  const room = await insertRecord(database, "rooms", { projectId, name: "Kitchen", order: 0 });
-  const statuses = {
-    "Loose socket": "open",
-    "Paint runs": "open",
-    "Scratched glass": "disputed",
-    "Dented door": "fixed",
-  };
-  for (const [text, status] of Object.entries(statuses)) {
-    await insertRecord(database, "defects", {
-      roomId: room.id,
-      categoryId: "other",
-      severity: "major",
-      text,
-      status,
-    });
-  }
-}
+const PROJECT = {
+  title: "Flat 12",
+  clientName: "Client name",
+  areaM2: 64.2,
+  rooms: [
+    {
+      name: "Kitchen",
+      defects: [
+        { text: "Loose socket" },
+        { text: "Paint runs" },
+        { text: "Scratched glass", status: "disputed" },
+        { text: "Dented door", status: "fixed" },
+      ],
+    },
+  ],
+};
 
 async function fillHandoverDetails(phone) {
   const { page } = phone;
-  await tapButton(page, /^Handover details/);
-  await tapButton(page, "Add meter");
+  await pressButton(phone, /^Handover details/);
+  await pressButton(phone, "Add meter");
   await page.getByRole("radio", { name: "Cold water" }).click();
   await page.getByLabel("Serial number").fill("00417820");
   await page.getByLabel("Reading", { exact: true }).fill("0,318");
-  await tapButton(page, "Save");
-  await tapButton(page, "Add keys or an item");
+  await pressButton(phone, "Save");
+  await pressButton(phone, "Add keys or an item");
   await page.getByRole("radio", { name: "Entrance door keys" }).click();
   await page.getByLabel("Quantity").fill("4");
-  await tapButton(page, "Save");
-  await tapButton(page, /^Remedy deadline/);
+  await pressButton(phone, "Save");
+  await pressButton(phone, /^Remedy deadline/);
   await phone.pickDate("2027-03-10");
   await page.getByLabel("Measured area").fill("63,4");
   await page.getByLabel("Developer's representative").fill("Site manager");
-  await tapButton(page, "Back");
+  await pressButton(phone, "Back");
 }
 
 async function signAs(phone, partyName) {
-  await tapButton(phone.page, `${partyName}, Sign`);
-  await tapButton(phone.page, "Continue to sign");
+  await pressButton(phone, `${partyName}, Sign`);
+  await pressButton(phone, "Continue to sign");
   await drawSignature(phone);
-  await tapButton(phone.page, "Save signature");
+  await pressButton(phone, "Save signature");
 }
 
 test("a first launch, offline, ends with a report in the share sheet", async ({ launchPhone }) => {
@@ -59,20 +52,20 @@ test("a first launch, offline, ends with a report in the share sheet", async ({ 
   const { page } = phone;
   const customText = `<script>"Щель" у окна</script> -> 5x3`;
 
-  await tapButton(page, "Continue offline");
-  await tapButton(page, "Create");
+  await pressButton(phone, "Continue offline");
+  await pressButton(phone, "Create");
   await page.getByLabel("Title").fill("Flat 12");
-  await tapButton(page, "Save");
-  await tapButton(page, "Add room");
-  await tapButton(page, "Kitchen");
-  await tapButton(page, "Kitchen, 0 defects");
-  await tapButton(page, /^Take photo: Uneven plaster/);
-  await tapButton(page, "Take photo");
-  await tapButton(page, "Custom defect");
+  await pressButton(phone, "Save");
+  await pressButton(phone, "Add room");
+  await pressButton(phone, "Kitchen");
+  await pressButton(phone, "Kitchen, 0 defects");
+  await pressButton(phone, /^Take photo: Uneven plaster/);
+  await pressButton(phone, "Take photo");
+  await pressButton(phone, "Custom defect");
   await page.getByLabel("Description").fill(customText);
-  await tapButton(page, "Add defect");
-  await tapButton(page, "Back");
-  await tapButton(page, "Documents");
+  await pressButton(phone, "Add defect");
+  await pressButton(phone, "Back");
+  await pressButton(phone, "Documents");
   const { fileName, bytes } = await exportPdf(phone);
 
   const text = extractPdfText(bytes);
@@ -85,10 +78,14 @@ test("a first launch, offline, ends with a report in the share sheet", async ({ 
 test("the handover is filled in, signed by both sides and exported offline", async ({
   launchPhone,
 }) => {
-  const phone = await launchPhone({ isOnline: false, seed: seedFlat });
+  const phone = await launchPhone({
+    isOnline: false,
+    seed: seedProjects,
+    seedArgument: { project: PROJECT },
+  });
   const { page } = phone;
-  await tapButton(page, /^Flat 12/);
-  await tapButton(page, "Documents");
+  await pressButton(phone, /^Flat 12/);
+  await pressButton(phone, "Documents");
   await page.getByRole("radio", { name: "Acceptance certificate" }).click();
 
   await fillHandoverDetails(phone);

@@ -1,15 +1,15 @@
 import { expect, test } from "../support/fixtures";
 import { launchWithKitchen } from "../support/inspectedKitchen";
+import { getButton, pressButton } from "../support/locators";
 
 let phone;
 let page;
 
-const getButton = (name) => page.getByRole("button", { name, exact: true });
 const getPhotoWidth = async (name) => (await page.getByRole("img", { name }).boundingBox()).width;
 
 async function openFirstPhoto() {
   await phone.openDefect();
-  await phone.tapButton("Photo 1 of 2");
+  await pressButton(phone, "Photo 1 of 2");
   await expect(page.getByRole("img", { name: "Photo 1 of 2" })).toBeVisible();
 }
 
@@ -31,18 +31,18 @@ test("a swipe that starts on a row changes the tab and checks nothing", async ()
 test("a long press opens the row's quick actions", async () => {
   await phone.openRoom();
 
-  await phone.longPress(getButton(/^Details: Crack in plaster/));
+  await phone.longPress(getButton(phone, /^Details: Crack in plaster/));
   await page.getByRole("radio", { name: "Critical" }).tap();
 
-  await expect(getButton(/^Details: Crack in plaster, Critical/)).toBeVisible();
+  await expect(getButton(phone, /^Details: Crack in plaster, Critical/)).toBeVisible();
 });
 
 test("two taps record a catalog defect with a photo that outlives a restart", async () => {
-  const badgeButton = getButton("Take photo: Wall out of plumb, 1 photo saved");
+  const badgeButton = getButton(phone, "Take photo: Wall out of plumb, 1 photo saved");
   await phone.openRoom();
 
-  await phone.tapButton("Take photo: Wall out of plumb");
-  await phone.tapButton("Take photo");
+  await pressButton(phone, "Take photo: Wall out of plumb");
+  await pressButton(phone, "Take photo");
 
   await expect(badgeButton).toBeVisible();
   await phone.restart();
@@ -54,22 +54,22 @@ test("a custom defect added far down the list scrolls into view", async () => {
   await phone.openRoom();
   await page.getByRole("checkbox", { name: "Wall out of plumb" }).hover();
   await page.mouse.wheel(0, 900);
-  await expect(getButton("How to check walls")).not.toBeInViewport();
+  await expect(getButton(phone, "How to check walls")).not.toBeInViewport();
 
-  await phone.tapButton("Custom defect");
+  await pressButton(phone, "Custom defect");
   await page.getByLabel("Description").pressSequentially("Loose pipe box");
-  await phone.tapButton("Add defect");
+  await pressButton(phone, "Add defect");
 
   await expect(page.getByRole("checkbox", { name: "Loose pipe box" })).toBeInViewport();
 });
 
 test("a pinch zooms the camera", async () => {
   await phone.navigate("Camera", { defectId: phone.seeded.defectId });
-  await expect(getButton("Zoom out")).toBeDisabled();
+  await expect(getButton(phone, "Zoom out")).toBeDisabled();
 
   await phone.pinch(page.getByTestId("viewfinder"), 3);
 
-  await expect(getButton("Zoom out")).toBeEnabled();
+  await expect(getButton(phone, "Zoom out")).toBeEnabled();
 });
 
 test("a pinch enlarges the photo in the viewer", async () => {
@@ -85,7 +85,7 @@ test("the zoom button enlarges the photo in the viewer", async () => {
   await openFirstPhoto();
   const fittedWidth = await getPhotoWidth("Photo 1 of 2");
 
-  await phone.tapButton("Zoom in");
+  await pressButton(phone, "Zoom in");
 
   await expect.poll(() => getPhotoWidth("Photo 1 of 2")).toBeGreaterThan(2 * fittedWidth);
 });

@@ -1,4 +1,7 @@
+import { signIn } from "../support/accounts";
+import { exportPdf } from "../support/documents";
 import { expect, test } from "../support/fixtures";
+import { getButton, pressButton } from "../support/locators";
 import { extractPdfText } from "../support/pdf";
 
 const EXPECTED_DATE = "5 January 2026";
@@ -15,33 +18,28 @@ for (const { timezoneId, now } of CASES) {
     server,
     request,
   }) => {
-    const { email, password } = await server.createAccount();
+    const account = await server.createAccount();
     const phone = await launchPhone({ apiUrl: server.baseUrl, timezoneId, isFirstLaunch: true });
     const { page } = phone;
-    const getButton = (name) => page.getByRole("button", { name, exact: true });
     await page.clock.setSystemTime(new Date(now));
-    await getButton("Sign in").click();
-    await page.getByLabel("Email").fill(email);
-    await page.getByLabel("Password", { exact: true }).fill(password);
-    await getButton("Sign in").click();
+    await signIn(phone, account);
 
-    await getButton("Create").click();
+    await pressButton(phone, "Create");
     await page.getByLabel("Title", { exact: true }).fill("Flat 12");
-    await getButton(/^Inspection date/).click();
-    await getButton("Done").click();
-    await expect(getButton(/^Inspection date/)).toContainText(EXPECTED_DATE);
-    await getButton("Save").click();
+    await pressButton(phone, /^Inspection date/);
+    await pressButton(phone, "Done");
+    await expect(getButton(phone, /^Inspection date/)).toContainText(EXPECTED_DATE);
+    await pressButton(phone, "Save");
 
-    await getButton("Documents").click();
-    await getButton("Export PDF").click();
-    expect(extractPdfText((await phone.takeSharedFile()).bytes)).toContain(
+    await pressButton(phone, "Documents");
+    expect(extractPdfText((await exportPdf(phone)).bytes)).toContain(
       `Inspection date ${EXPECTED_DATE}`,
     );
 
-    await getButton("Back").click();
-    await getButton("Share by QR").click();
-    await getButton("Sync and share").click();
-    await getButton("Send link").click();
+    await pressButton(phone, "Back");
+    await pressButton(phone, "Share by QR");
+    await pressButton(phone, "Sync and share");
+    await pressButton(phone, "Send link");
     const [shareUrl] = (await phone.takeSharedText()).match(/http\S+/);
     expect(await (await request.get(shareUrl)).text()).toContain(EXPECTED_DATE);
   });

@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
-import { seedProjects } from "../support/sampleProjects";
+import { getButton, pressButton } from "../support/locators";
+import { seedProjects } from "../support/seeds";
 
 const PROJECT = {
   title: "Flat 12",
@@ -10,83 +11,80 @@ const PROJECT = {
   ],
 };
 
-async function openList(launchPhone, projects = { project: PROJECT }) {
-  const phone = await launchPhone({ seed: seedProjects, seedArgument: projects });
-  const { page } = phone;
-  const getButton = (name) => page.getByRole("button", { name, exact: true });
-  return { phone, page, getButton };
+function openList(launchPhone, projects = { project: PROJECT }) {
+  return launchPhone({ seed: seedProjects, seedArgument: projects });
 }
 
 async function openProject(launchPhone) {
-  const app = await openList(launchPhone);
-  await app.getButton(/^Flat 12/).click();
-  return app;
+  const phone = await openList(launchPhone);
+  await pressButton(phone, /^Flat 12/);
+  return phone;
 }
 
 test("a swipe on a card reveals Duplicate", async ({ launchPhone }) => {
-  const { phone, page, getButton } = await openList(launchPhone);
+  const phone = await openList(launchPhone);
 
-  await phone.swipe(getButton(/^Flat 12/), "left");
-  await page.getByText("Duplicate").click();
+  await phone.swipe(getButton(phone, /^Flat 12/), "left");
+  await phone.page.getByText("Duplicate").click();
 
-  await expect(getButton(/^Flat 12 \(copy\)/)).toBeVisible();
+  await expect(getButton(phone, /^Flat 12 \(copy\)/)).toBeVisible();
 });
 
 test("a swipe on a card reveals Delete, which asks first", async ({ launchPhone }) => {
-  const { phone, page, getButton } = await openList(launchPhone);
+  const phone = await openList(launchPhone);
 
-  await phone.swipe(getButton(/^Flat 12/), "left");
-  await page.getByText("Delete").click();
+  await phone.swipe(getButton(phone, /^Flat 12/), "left");
+  await phone.page.getByText("Delete").click();
   await phone.answerDialog("Delete");
 
-  await expect(page.getByText("No projects yet")).toBeVisible();
+  await expect(phone.page.getByText("No projects yet")).toBeVisible();
 });
 
 test("a swipe on a room reveals Mark done", async ({ launchPhone }) => {
-  const { phone, page, getButton } = await openProject(launchPhone);
+  const phone = await openProject(launchPhone);
 
-  await phone.swipe(getButton(/^Kitchen/), "left");
-  await page.getByText("Mark done").first().click();
+  await phone.swipe(getButton(phone, /^Kitchen/), "left");
+  await phone.page.getByText("Mark done").first().click();
 
-  await expect(page.getByText("1 of 3 rooms done · 33%")).toBeVisible();
+  await expect(phone.page.getByText("1 of 3 rooms done · 33%")).toBeVisible();
 });
 
 test("a room dragged under another zone is listed there", async ({ launchPhone }) => {
-  const { phone, page, getButton } = await openProject(launchPhone);
-  const getRoom = (name) => page.getByText(name).filter({ visible: true });
-  await getButton("Reorder").click();
-  await expect(getButton("Move Hall up")).toBeVisible();
+  const phone = await openProject(launchPhone);
+  const getRoom = (name) => phone.page.getByText(name).filter({ visible: true });
+  await pressButton(phone, "Reorder");
+  await expect(getButton(phone, "Move Hall up")).toBeVisible();
 
   await phone.drag(getRoom("Kitchen"), getRoom("Hall"), [0.5, 1]);
-  await expect(getButton("Move Kitchen down")).toBeDisabled();
-  await getButton("Done").click();
+  await expect(getButton(phone, "Move Kitchen down")).toBeDisabled();
+  await pressButton(phone, "Done");
 
-  await expect(getButton(/0 defects$/)).toContainText(["Bedroom", "Hall", "Kitchen"]);
+  await expect(getButton(phone, /0 defects$/)).toContainText(["Bedroom", "Hall", "Kitchen"]);
 });
 
 test("a swipe down closes a sheet", async ({ launchPhone }) => {
-  const { phone, page, getButton } = await openProject(launchPhone);
-  await getButton("Add room").click();
-  await getButton("Custom name").click({ trial: true });
+  const phone = await openProject(launchPhone);
+  await pressButton(phone, "Add room");
+  await getButton(phone, "Custom name").click({ trial: true });
 
-  await phone.draw(page.getByRole("heading", { name: "Add room" }), [
+  await phone.draw(phone.page.getByRole("heading", { name: "Add room" }), [
     [0.5, 0],
     [0.5, 12],
   ]);
 
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(phone.page.getByRole("dialog")).toBeHidden();
 });
 
 test("scrolling loads the projects beyond the first page", async ({ launchPhone }) => {
   const titles = Array.from({ length: 70 }, (_, index) => `Flat ${index + 1}`);
-  const { page, getButton } = await openList(
+  const phone = await openList(
     launchPhone,
     Object.fromEntries(titles.map((title) => [title, { title }])),
   );
-  await getButton(/^Flat 1,/).hover();
+  await getButton(phone, /^Flat 1,/).hover();
 
   await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    expect(await getButton(/^Flat 70,/).isVisible()).toBe(true);
+    await phone.page.mouse.wheel(0, 4000);
+    expect(await getButton(phone, /^Flat 70,/).isVisible()).toBe(true);
   }).toPass();
 });

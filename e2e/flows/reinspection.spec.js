@@ -1,21 +1,20 @@
+import { exportPdf } from "../support/documents";
 import { expect, test } from "../support/fixtures";
-import { extractPdfText } from "../support/pdf";
+import { pressButton } from "../support/locators";
+import { seedProjects } from "../support/seeds";
 
-const DEFECT_TEXTS = { Kitchen: ["Scratch", "Dent"], Bathroom: ["Leak", "Mould"] };
-
-async function seedFlat({ database, importModule }, defectTextsByRoom) {
-  const { createProject } = await importModule("database/projects");
-  const { createRoom } = await importModule("database/rooms");
-  const { createDefect } = await importModule("database/defects");
-  const project = await createProject(database, { title: "Flat 12", inspectionDate: "2026-01-09" });
-  for (const [name, texts] of Object.entries(defectTextsByRoom)) {
-    const room = await createRoom(database, { projectId: project.id, name });
-    for (const [index, text] of texts.entries()) {
-      const categoryId = ["floor", "ceiling"][index];
-      await createDefect(database, { roomId: room.id, categoryId, text, severity: "major" });
-    }
-  }
-}
+const buildRoom = (name, floorText, ceilingText) => ({
+  name,
+  defects: [
+    { categoryId: "floor", text: floorText },
+    { categoryId: "ceiling", text: ceilingText },
+  ],
+});
+const PROJECT = {
+  title: "Flat 12",
+  inspectionDate: "2026-01-09",
+  rooms: [buildRoom("Kitchen", "Scratch", "Dent"), buildRoom("Bathroom", "Leak", "Mould")],
+};
 
 /** Returns `{ defectText: number }`, pairing each text with the number printed last before it. */
 function readDefectNumbers(pdfBytes) {
@@ -27,14 +26,17 @@ function readDefectNumbers(pdfBytes) {
 test("every number of the first report means the same defect after edits and a re-inspection", async ({
   launchPhone,
 }) => {
-  const phone = await launchPhone({ seed: seedFlat, seedArgument: DEFECT_TEXTS, isOnline: false });
+  const phone = await launchPhone({
+    seed: seedProjects,
+    seedArgument: { project: PROJECT },
+    isOnline: false,
+  });
   const { page } = phone;
   async function pressButtons(...names) {
-    for (const name of names) await page.getByRole("button", { name, exact: true }).click();
+    for (const name of names) await pressButton(phone, name);
   }
   async function exportDefectNumbers() {
-    await pressButtons("Export PDF");
-    return readDefectNumbers((await phone.takeSharedFile()).bytes);
+    return readDefectNumbers((await exportPdf(phone)).bytes);
   }
 
   await pressButtons(/^Flat 12/, "Documents");

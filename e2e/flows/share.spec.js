@@ -1,28 +1,23 @@
 import { expect, test } from "../support/fixtures";
-import {
-  getButton,
-  getVisibleText,
-  launchSender,
-  openShareLink,
-  waitForReceivedProject,
-} from "../support/sharing";
+import { getButton, getVisibleText, pressButton } from "../support/locators";
+import { launchSender, openShareLink, waitForReceivedProject } from "../support/sharing";
 
 const SHARE_TIMEOUT_MS = 60_000;
 
 async function createProject(phone, { title, inspectionDate }) {
-  await getButton(phone, "Create").click();
+  await pressButton(phone, "Create");
   await phone.page.getByLabel("Title", { exact: true }).fill(title);
   if (inspectionDate) {
-    await getButton(phone, /^Inspection date/).click();
+    await pressButton(phone, /^Inspection date/);
     await phone.pickDate(inspectionDate);
   }
-  await getButton(phone, "Save").click();
+  await pressButton(phone, "Save");
 }
 
 /** Starts on the Project page and returns the share's URL. */
 async function shareProject(phone) {
-  await getButton(phone, "Share by QR").click();
-  await getButton(phone, "Sync and share").click();
+  await pressButton(phone, "Share by QR");
+  await pressButton(phone, "Sync and share");
   await getButton(phone, "Send link").click({ timeout: SHARE_TIMEOUT_MS });
   return (await phone.takeSharedText()).match(/http\S+/)[0];
 }
@@ -68,7 +63,7 @@ test("a second phone's camera reads the code and gets the same rooms, defects, p
   const sender = await launchSender({ launchPhone, server }, { demo: true });
   const { projectId } = sender.demo;
   await sender.navigate("Documents", { projectId, documentType: "certificate" });
-  await getButton(sender, "Export PDF").click();
+  await pressButton(sender, "Export PDF");
   const certificate = await sender.takeSharedFile();
   await sender.navigate("Project", { projectId });
   const expectedRooms = await listButtonNames(sender, roomRowName);
@@ -82,8 +77,8 @@ test("a second phone's camera reads the code and gets the same rooms, defects, p
 
   await expect(getVisibleText(recipient, "Read-only copy")).toBeVisible();
   expect(await listButtonNames(recipient, roomRowName)).toEqual(expectedRooms);
-  await getButton(recipient, "Documents").click();
-  await getButton(recipient, /^Acceptance certificate/).click();
+  await pressButton(recipient, "Documents");
+  await pressButton(recipient, /^Acceptance certificate/);
   expect(await recipient.takeSharedFile()).toEqual(certificate);
 
   const expectedPdfHashes = await sender.runInApp(hashStoredFiles, "documents");
@@ -128,8 +123,8 @@ test.describe("live updates", () => {
     await shareProject(firstPhone);
 
     await expect(getVisibleText(secondPhone, "No projects yet")).toBeVisible();
-    await getButton(secondPhone, "Sync, changes are waiting").click();
-    await getButton(secondPhone, "Close").click();
+    await pressButton(secondPhone, "Sync, changes are waiting");
+    await pressButton(secondPhone, "Close");
     await expect(getButton(secondPhone, "Sync")).toBeVisible();
   });
 });

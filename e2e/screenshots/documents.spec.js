@@ -1,38 +1,12 @@
 import { readFile } from "node:fs/promises";
 
-import { drawSignature, exportPdf, tapButton } from "../support/documents";
+import { drawSignature, exportPdf } from "../support/documents";
 import { test } from "../support/fixtures";
-import { LAYOUTS } from "../support/layouts";
+import { createScreenCapture, describeLayouts } from "../support/layouts";
+import { pressButton } from "../support/locators";
 import { savePdf } from "../support/pdf";
 
 const LOGO_PATH = "mobile/assets/icon.png";
-
-const LABELS = {
-  en: {
-    preview: "Preview",
-    sign: /, Sign$/,
-    continue: "Continue to sign",
-    pad: "Signature area",
-    saveSignature: "Save signature",
-    history: "History",
-    addMeter: "Add meter",
-    cancel: "Cancel",
-    measuredArea: "Measured area",
-    shareText: /^Share as text/,
-  },
-  ru: {
-    preview: "Просмотр",
-    sign: /, Подписать$/,
-    continue: "Подписать",
-    pad: "Поле для подписи",
-    saveSignature: "Сохранить подпись",
-    history: "История",
-    addMeter: "Добавить счётчик",
-    cancel: "Отмена",
-    measuredArea: "Площадь по замеру",
-    shareText: /^Отправить текстом/,
-  },
-};
 
 function waitForPreview(page, selector = "iframe") {
   return page.locator(selector).last().contentFrame().locator("h1").waitFor();
@@ -43,85 +17,85 @@ async function openDocuments(phone, routeParams) {
   await waitForPreview(phone.page);
 }
 
-for (const [layoutName, options] of Object.entries(LAYOUTS)) {
-  const labels = LABELS[options.language];
+describeLayouts("documents", ({ layout, t, captureScreen }) => {
+  const unsignedRowName = new RegExp(`, ${t("signature.sign")}$`);
 
-  test(`documents and signing: ${layoutName}`, async ({ launchPhone }) => {
-    const phone = await launchPhone({ demo: true, ...options });
+  test("documents and signing", async ({ launchPhone }) => {
+    const phone = await launchPhone({ demo: true, ...layout });
     const { page } = phone;
-    const saveScreenshot = (name) => phone.saveScreenshot(`documents/${name}-${layoutName}`);
 
     await openDocuments(phone);
-    await saveScreenshot("report");
-    await page.getByRole("button", { name: labels.shareText }).scrollIntoViewIfNeeded();
-    await saveScreenshot("report-options");
-    await tapButton(page, labels.preview);
+    await captureScreen(phone, "report");
+    await page.getByRole("button", { name: t("list.text") }).scrollIntoViewIfNeeded();
+    await captureScreen(phone, "report-options");
+    await pressButton(phone, t("preview.action"));
     await waitForPreview(page, "iframe[title]");
-    await saveScreenshot("preview");
+    await captureScreen(phone, "preview");
     await exportPdf(phone);
     await page.getByRole("button").first().click();
 
     await page.getByRole("radio").nth(1).click();
-    await page.getByRole("button", { name: labels.sign }).waitFor();
-    await saveScreenshot("certificate");
-    await tapButton(page, labels.sign);
-    await saveScreenshot("signing-review");
-    await tapButton(page, labels.continue);
-    await drawSignature(phone, labels.pad);
-    await saveScreenshot("signing-pad");
-    await tapButton(page, labels.saveSignature);
+    await page.getByRole("button", { name: unsignedRowName }).waitFor();
+    await captureScreen(phone, "certificate");
+    await pressButton(phone, unsignedRowName);
+    await captureScreen(phone, "signing-review");
+    await pressButton(phone, t("signing.continue"));
+    await drawSignature(phone, t("signing.pad"));
+    await captureScreen(phone, "signing-pad");
+    await pressButton(phone, t("signing.save"));
     await exportPdf(phone);
-    await saveScreenshot("certificate-signed");
-    await tapButton(page, labels.history);
+    await captureScreen(phone, "certificate-signed");
+    await pressButton(phone, t("history.title"));
     await page.getByText(/^3 /).last().waitFor();
-    await saveScreenshot("history");
+    await captureScreen(phone, "history");
   });
 
-  test(`handover details, re-inspection and company: ${layoutName}`, async ({ launchPhone }) => {
-    const phone = await launchPhone({ demo: true, ...options });
+  test("handover details, re-inspection and company", async ({ launchPhone }) => {
+    const phone = await launchPhone({ demo: true, ...layout });
     const { page, demo } = phone;
-    const saveScreenshot = (name) => phone.saveScreenshot(`documents/${name}-${layoutName}`);
 
     await phone.navigate("HandoverDetails", { projectId: demo.projectId });
-    await page.getByText(labels.addMeter).waitFor();
-    await saveScreenshot("handover");
-    await tapButton(page, labels.addMeter);
-    await saveScreenshot("handover-meter");
-    await tapButton(page, labels.cancel);
-    await page.getByLabel(labels.measuredArea).scrollIntoViewIfNeeded();
-    await saveScreenshot("handover-contract");
+    await page.getByText(t("handover:meters.add")).waitFor();
+    await captureScreen(phone, "handover");
+    await pressButton(phone, t("handover:meters.add"));
+    await captureScreen(phone, "handover-meter");
+    await pressButton(phone, t("common:actions.cancel"));
+    await page.getByLabel(t("handover:field.measuredAreaM2")).scrollIntoViewIfNeeded();
+    await captureScreen(phone, "handover-contract");
 
     const { reinspectedProjectId: projectId, visitId } = demo;
     await openDocuments(phone, { projectId, documentType: "reinspection", visitId });
-    await saveScreenshot("reinspection");
+    await captureScreen(phone, "reinspection");
     await phone.navigate("CompanyProfile");
     await page.getByRole("textbox").first().waitFor();
-    await saveScreenshot("company");
+    await captureScreen(phone, "company");
   });
-}
+});
+
+const captureScreen = createScreenCapture("documents");
 
 test("a rejection outdates the signatures, and the developer refuses", async ({ launchPhone }) => {
   const phone = await launchPhone({ demo: true });
   const { page } = phone;
   await openDocuments(phone, { documentType: "certificate" });
 
-  await tapButton(page, "Client, Signed");
-  await phone.saveScreenshot("documents/signature-actions");
-  await tapButton(page, "Cancel");
-  await tapButton(page, /^Verdict/);
-  await phone.saveScreenshot("documents/verdict");
+  await pressButton(phone, "Client, Signed");
+  await captureScreen(phone, "signature-actions");
+  await pressButton(phone, "Cancel");
+  await pressButton(phone, /^Verdict/);
+  await captureScreen(phone, "verdict");
   await page.getByRole("radio", { name: "Rejected" }).click();
-  await phone.saveScreenshot("documents/rejection");
-  await tapButton(page, "Reject");
-  await tapButton(page, "Developer / contractor, Sign");
-  await tapButton(page, "Refuse to sign");
-  await tapButton(page, "Record the refusal");
-  await phone.saveScreenshot("documents/refusal-error");
+  await captureScreen(phone, "rejection");
+  await pressButton(phone, "Reject");
+  await pressButton(phone, "Developer / contractor, Sign");
+  await pressButton(phone, "Refuse to sign");
+  await pressButton(phone, "Record the refusal");
+  await captureScreen(phone, "refusal-error");
   await page.getByLabel("Witness").fill("Witness name");
-  await tapButton(page, "Record the refusal");
+  await pressButton(phone, "Record the refusal");
   await page.getByRole("button", { name: "Inspector, Sign" }).scrollIntoViewIfNeeded();
-  await phone.saveScreenshot("documents/signatures-outdated");
-  await savePdf("pdf/rejected-certificate", (await exportPdf(phone)).bytes);
+  await captureScreen(phone, "signatures-outdated");
+  await savePdf("pdf/a4/rejected-certificate", (await exportPdf(phone)).bytes);
 });
 
 test("an export with missing photos", async ({ launchPhone }) => {
@@ -136,12 +110,12 @@ test("an export with missing photos", async ({ launchPhone }) => {
   });
   await openDocuments(phone);
 
-  await tapButton(phone.page, "Export PDF");
+  await pressButton(phone, "Export PDF");
   await phone.page.getByRole("alertdialog").waitFor();
-  await phone.saveScreenshot("documents/missing-photos");
+  await captureScreen(phone, "missing-photos");
   await phone.answerDialog("Export anyway");
   await phone.page.getByText("60%").waitFor();
-  await phone.saveScreenshot("documents/exporting");
+  await captureScreen(phone, "exporting");
 });
 
 test("empty and error states", async ({ launchPhone }) => {
@@ -151,29 +125,29 @@ test("empty and error states", async ({ launchPhone }) => {
 
   await phone.navigate("DocumentHistory", { projectId });
   await page.getByText("Nothing exported yet").waitFor();
-  await phone.saveScreenshot("documents/history-empty");
+  await captureScreen(phone, "history-empty");
   await phone.navigate("HandoverDetails", { projectId });
   await page.getByText("Add meter").waitFor();
-  await phone.saveScreenshot("documents/handover-empty");
-  await tapButton(page, "Add keys or an item");
-  await tapButton(page, "Save");
-  await phone.saveScreenshot("documents/handover-item-error");
+  await captureScreen(phone, "handover-empty");
+  await pressButton(phone, "Add keys or an item");
+  await pressButton(phone, "Save");
+  await captureScreen(phone, "handover-item-error");
   await phone.navigate("CompanyProfile");
   await phone.pickFromGallery(page.getByRole("button", { name: "Add logo" }), [
     await readFile(LOGO_PATH),
   ]);
   await page.getByRole("button", { name: "Remove logo" }).waitFor();
-  await phone.saveScreenshot("documents/company-logo");
+  await captureScreen(phone, "company-logo");
 
   await phone.runInApp(({ deviceServices }) => {
     deviceServices.fonts.readDocumentFonts = () => Promise.reject(new Error("font is unreadable"));
   });
   await phone.navigate("Documents", { projectId });
   await page.getByText("Couldn't show the preview").waitFor();
-  await phone.saveScreenshot("documents/inline-preview-error");
-  await tapButton(page, "Preview");
+  await captureScreen(phone, "inline-preview-error");
+  await pressButton(phone, "Preview");
   await page.getByRole("button", { name: "Try again" }).waitFor();
-  await phone.saveScreenshot("documents/preview-error");
+  await captureScreen(phone, "preview-error");
 });
 
 test("a report in parts", async ({ launchPhone }) => {
@@ -185,13 +159,13 @@ test("a report in parts", async ({ launchPhone }) => {
   });
   await openDocuments(phone);
 
-  await tapButton(phone.page, "Preview");
-  await tapButton(phone.page, "Next part");
+  await pressButton(phone, "Preview");
+  await pressButton(phone, "Next part");
   await phone.page.getByText(/^Part 2/).waitFor();
-  await phone.saveScreenshot("documents/preview-part");
-  await tapButton(phone.page, "Export PDF");
+  await captureScreen(phone, "preview-part");
+  await pressButton(phone, "Export PDF");
   await phone.page.getByText(/^Ready in/).waitFor();
-  await phone.saveScreenshot("documents/parts");
+  await captureScreen(phone, "parts");
 });
 
 test("a received project", async ({ launchPhone }) => {
@@ -210,10 +184,10 @@ test("a received project", async ({ launchPhone }) => {
 
   await phone.navigate("Documents", { projectId });
   await phone.page.getByText("Not downloaded").waitFor();
-  await phone.saveScreenshot("documents/read-only");
-  await tapButton(phone.page, /^Actions: Acceptance/);
-  await phone.saveScreenshot("documents/history-actions");
+  await captureScreen(phone, "read-only");
+  await pressButton(phone, /^Actions: Acceptance/);
+  await captureScreen(phone, "history-actions");
   await phone.navigate("HandoverDetails", { projectId });
   await phone.page.getByText("Meter readings").waitFor();
-  await phone.saveScreenshot("documents/handover-read-only");
+  await captureScreen(phone, "handover-read-only");
 });

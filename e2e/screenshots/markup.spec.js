@@ -1,13 +1,14 @@
 import { expect, test } from "../support/fixtures";
-import { LAYOUTS } from "../support/layouts";
+import { createScreenCapture, describeLayouts } from "../support/layouts";
+import { runSqlStatement } from "../support/seeds";
 
 async function readFirstPhotoId({ database, demo }) {
   const sql = "SELECT id FROM photos WHERE defectId = ? ORDER BY takenAt";
   return (await database.getFirst(sql, [demo.defectIds[1]])).id;
 }
 
-for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
-  test(`markup editor, ${layoutName}`, async ({ launchPhone }) => {
+describeLayouts("markup", ({ layout, captureScreen }) => {
+  test("markup editor", async ({ launchPhone }) => {
     const phone = await launchPhone({ ...layout, demo: true, seed: readFirstPhotoId });
     const canvas = phone.page.getByTestId("markup-canvas").getByRole("img", { name: /\d/ });
     const [tail, tip] = [
@@ -19,13 +20,15 @@ for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
     await phone.page.getByRole("radio").nth(1).click();
     await phone.draw(canvas, [tail, tip]);
     await expect(canvas).toHaveAccessibleName(/2/);
-    await phone.saveScreenshot(`markup/editor-${layoutName}`);
+    await captureScreen(phone, "editor");
 
     await phone.page.getByRole("radio").last().click();
     await phone.page.getByRole("radio").last().click();
-    await phone.saveScreenshot(`markup/selected-${layoutName}`);
+    await captureScreen(phone, "selected");
   });
-}
+});
+
+const captureScreen = createScreenCapture("markup");
 
 for (const [stateName, sql, expectedText] of [
   ["read-only", "UPDATE projects SET readOnly = 1", "This photo is read-only"],
@@ -33,12 +36,8 @@ for (const [stateName, sql, expectedText] of [
 ]) {
   test(`markup, ${stateName}`, async ({ launchPhone }) => {
     const phone = await launchPhone({ demo: true, seed: readFirstPhotoId });
-    await phone.restart({
-      seed: ({ database }, statement) => database.run(statement),
-      seedArgument: sql,
-    });
+    await phone.restart({ seed: runSqlStatement, seedArgument: sql });
     await phone.navigate("PhotoMarkup", { photoId: phone.seeded });
-    await expect(phone.page.getByText(expectedText)).toBeVisible();
-    await phone.saveScreenshot(`markup/${stateName}`);
+    await captureScreen(phone, stateName, expectedText);
   });
 }

@@ -18,6 +18,10 @@ export function createCameraControls(page, permission) {
   return { install, showImage };
 }
 
+export function waitForViewfinder({ page }) {
+  return page.waitForFunction(() => document.querySelector("video")?.currentTime > 0);
+}
+
 // Runs in the page.
 function installFakeCamera(permission) {
   const FRAME_WIDTH = 900;

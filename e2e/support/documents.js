@@ -1,11 +1,9 @@
+import { pressButton } from "./locators";
+
 const SIGNATURE_POINTS = Array.from({ length: 48 }, (_, index) => [
   0.16 + index * 0.013 + 0.06 * Math.cos(index * 0.4),
   0.45 - (0.3 - index * 0.004) * Math.sin(index * 0.4),
 ]);
-
-export function tapButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 export async function drawSignature(phone, label = "Signature area") {
   const pad = phone.page.getByRole("img", { name: label });
@@ -15,7 +13,7 @@ export async function drawSignature(phone, label = "Signature area") {
 
 /** Taps the export button of the current screen and resolves with the shared PDF. */
 export async function exportPdf(phone) {
-  await tapButton(phone.page, /PDF$/);
+  await pressButton(phone, /PDF$/);
   return phone.takeSharedFile();
 }
 
@@ -23,7 +21,7 @@ export async function exportPdf(phone) {
 export async function exportDocumentAt(phone, routeParams) {
   await phone.navigate("Documents", routeParams);
   const { bytes } = await exportPdf(phone);
-  await tapButton(phone.page, /^(Back|Назад)$/);
+  await pressButton(phone, /^(Back|Назад)$/);
   return bytes;
 }
 

@@ -40,7 +40,6 @@ export async function launchWithKitchen(launchPhone, phoneOptions = {}, seedOpti
     openRoom: (params) => phone.navigate("RoomInspection", { roomId, ...params }),
     openDefect: () => phone.navigate("DefectDetail", { defectId }),
     openDefectList: () => phone.navigate("DefectList", { projectId }),
-    tapButton: (name) => phone.page.getByRole("button", { name, exact: true }).tap(),
   };
 }
 

@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { saveArtifact } from "./screenshots";
 
 const PAGE_IMAGE_DPI = 80;
+const DETAIL_DPI = 200;
 
 export async function printHtmlToPdf(browser, html) {
   const page = await browser.newPage({ offline: true });
@@ -28,9 +29,16 @@ export function extractPdfText(pdfBytes) {
 }
 
 /** Returns a PNG of one page. `pageNumber` starts at 1. */
-export function renderPdfPage(pdfBytes, pageNumber, dpi = PAGE_IMAGE_DPI) {
+function renderPdfPage(pdfBytes, pageNumber, dpi = PAGE_IMAGE_DPI) {
   const options = ["-png", "-singlefile", "-r", String(dpi), "-f", String(pageNumber)];
   return runPoppler("pdftoppm", [...options, "-"], pdfBytes);
+}
+
+/** Returns a detailed PNG of the last page that contains `text`. */
+export function renderPdfPageWith(pdfBytes, text) {
+  const pageIndex = extractPdfPages(pdfBytes).findLastIndex((page) => page.includes(text));
+  if (pageIndex === -1) throw new Error(`no PDF page contains text="${text}"`);
+  return renderPdfPage(pdfBytes, pageIndex + 1, DETAIL_DPI);
 }
 
 /** Writes `name`.pdf, and `name`-page-N.png for each page, to build/screenshots/. */

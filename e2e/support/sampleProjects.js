@@ -1,3 +1,5 @@
+import { seedProjects } from "./seeds";
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const TEXTS = {
@@ -55,32 +57,10 @@ export function buildSampleProjects(t, language = "en") {
   };
 }
 
-/** A seed: runs in the page. `projects` are listed in the order given. Returns their ids by key. */
-export async function seedProjects({ database, importModule }, projects) {
-  const { createProject } = importModule("database/projects");
-  const { createRoom } = importModule("database/rooms");
-  const { createDefect } = importModule("database/defects");
-  const { updateColumns } = importModule("database/rows");
-  const projectIds = {};
-
-  for (const [key, { rooms = [], columns, ...fields }] of Object.entries(projects).reverse()) {
-    const { id: projectId } = await createProject(database, {
-      inspectionDate: "2027-01-09",
-      ...fields,
-    });
-    for (const { defects = [], ...roomFields } of rooms) {
-      const { id: roomId } = await createRoom(database, { ...roomFields, projectId });
-      for (const defect of defects) {
-        await createDefect(database, { categoryId: "walls", text: "Crack", ...defect, roomId });
-      }
-    }
-    if (columns) {
-      await updateColumns(database, "projects", [projectId], columns);
-      for (const tableName of ["projects", "rooms", "defects"]) {
-        await database.run(`UPDATE ${tableName} SET dirty = 0 WHERE projectId = ?`, [projectId]);
-      }
-    }
-    projectIds[key] = projectId;
-  }
-  return projectIds;
+/** Launches a phone whose only project has one defect. `seeded` is `{ projectId, defectId }`. */
+export async function launchWithDefect(launchPhone, options) {
+  const project = { title: "Flat 12", rooms: [{ name: "Kitchen", defects: [{ text: "Crack" }] }] };
+  const phone = await launchPhone({ ...options, seed: seedProjects, seedArgument: { project } });
+  const { projectId, defectIds } = phone.seeded.project;
+  return { ...phone, seeded: { projectId, defectId: defectIds[0] } };
 }

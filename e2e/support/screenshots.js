@@ -1,7 +1,10 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { expect } from "@playwright/test";
+
 import { SCREENSHOT_DIRECTORY } from "./paths";
+import { auditScreen } from "./screenAudit";
 
 const MAX_CAPTURE_COUNT = 8;
 const CAPTURE_INTERVAL_MS = 150;
@@ -13,14 +16,18 @@ export async function saveArtifact(fileName, bytes) {
   await writeFile(filePath, bytes);
 }
 
-/** Saves `name`.png once two captures in a row are equal, so that animations have ended. */
-export async function saveScreenshot(page, name) {
+/**
+ * Saves `name`.png once two captures in a row are equal, so that animations have ended. A screen
+ * that fails the audit fails the test, which still saves its remaining screenshots.
+ */
+export async function saveScreenshot(page, name, { fullPage = false } = {}) {
   let image = Buffer.alloc(0);
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
     const previousImage = image;
-    image = await page.screenshot({ animations: "disabled" });
+    image = await page.screenshot({ animations: "disabled", fullPage });
     if (image.equals(previousImage)) break;
   }
   await saveArtifact(`${name}.png`, image);
+  expect.soft(await page.evaluate(auditScreen), name).toEqual([]);
 }

@@ -1,11 +1,5 @@
 import { expect } from "./fixtures";
 
-export const getButton = ({ page }, name) => page.getByRole("button", { name, exact: true });
-
-/** Covered screens stay in the page, so only a visible match counts. */
-export const getVisibleText = ({ page }, text) =>
-  page.getByText(text).filter({ visible: true }).first();
-
 /** Starts a phone that is signed in to `account`, by default a new one. */
 export async function launchSender({ launchPhone, server }, { account, ...options } = {}) {
   const seedArgument = account ?? (await server.createAccount());
