@@ -1,6 +1,7 @@
 import { exportPdf } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 import { pressButton } from "../support/locators";
+import { extractPdfText } from "../support/pdf";
 import { seedProjects } from "../support/seeds";
 
 const buildRoom = (name, floorText, ceilingText) => ({
