@@ -50,7 +50,7 @@ async function signAs(phone, partyName) {
 test("a first launch, offline, ends with a report in the share sheet", async ({ launchPhone }) => {
   const phone = await launchPhone({ isFirstLaunch: true, isOnline: false });
   const { page } = phone;
-  const customText = `<script>"Щель" у окна</script> -> 5x3`;
+  const customText = `<script>"Щель" у окна 🏠</script> -> 5x3`;
 
   await pressButton(phone, "Continue offline");
   await pressButton(phone, "Create");

@@ -1,6 +1,7 @@
+import { launchSignedIn } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import { getButton, getVisibleText, pressButton } from "../support/locators";
-import { launchSender, openShareLink, waitForReceivedProject } from "../support/sharing";
+import { openShareLink, waitForReceivedProject } from "../support/sharing";
 
 const SHARE_TIMEOUT_MS = 60_000;
 
@@ -60,7 +61,7 @@ test("a second phone's camera reads the code and gets the same rooms, defects, p
   server,
 }) => {
   const roomRowName = /^\D+, \d+ defects?/;
-  const sender = await launchSender({ launchPhone, server }, { demo: true });
+  const sender = await launchSignedIn({ launchPhone, server }, { demo: true });
   const { projectId } = sender.demo;
   await sender.navigate("Documents", { projectId, documentType: "certificate" });
   await pressButton(sender, "Export PDF");
@@ -100,7 +101,7 @@ test("a second phone's camera reads the code and gets the same rooms, defects, p
 
 test.describe("live updates", () => {
   test("the sender sees that the code was opened", async ({ launchPhone, server, request }) => {
-    const sender = await launchSender({ launchPhone, server });
+    const sender = await launchSignedIn({ launchPhone, server });
     await createProject(sender, { title: "Flat 12" });
 
     await request.get(await shareProject(sender));
@@ -115,7 +116,7 @@ test.describe("live updates", () => {
   }) => {
     const { user, tokens } = await server.createAccount({ sessionCount: 2 });
     const launchWithToken = (token) =>
-      launchSender({ launchPhone, server }, { account: { user, token } });
+      launchSignedIn({ launchPhone, server }, { account: { user, token } });
     const firstPhone = await launchWithToken(tokens[0]);
     const secondPhone = await launchWithToken(tokens[1]);
 
@@ -138,7 +139,7 @@ test.describe("the share page", () => {
     page,
   }) => {
     const title = `</h1><img/src=x/onerror="document.title='changed'"><b>Flat&amp;12</b>`;
-    const sender = await launchSender({ launchPhone, server });
+    const sender = await launchSignedIn({ launchPhone, server });
     await createProject(sender, { title });
 
     await page.goto(await shareProject(sender));
@@ -157,7 +158,7 @@ for (const [senderZone, recipientZone] of [
     launchPhone,
     server,
   }) => {
-    const sender = await launchSender({ launchPhone, server }, { timezoneId: senderZone });
+    const sender = await launchSignedIn({ launchPhone, server }, { timezoneId: senderZone });
     await createProject(sender, { title: "Flat 12", inspectionDate: "2026-01-14" });
     const shareUrl = await shareProject(sender);
 

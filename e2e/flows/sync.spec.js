@@ -1,36 +1,22 @@
-import { getField, signIn, syncProjects } from "../support/accounts";
+import { signIn, syncProjects } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
-import { getButton, getVisibleText } from "../support/sharing";
-
-async function seedDefect({ database, importModule }) {
-  const { insertRecord } = importModule("database/records");
-  const project = await insertRecord(database, "projects", {
-    title: "Flat 12",
-    inspectionDate: "2027-01-09",
-  });
-  const room = await insertRecord(database, "rooms", {
-    projectId: project.id,
-    name: "Kitchen",
-    order: 0,
-  });
-  const fields = { roomId: room.id, categoryId: "walls", text: "Crack", severity: "major" };
-  return (await insertRecord(database, "defects", fields)).id;
-}
+import { getButton, getField, getVisibleText, pressButton } from "../support/locators";
+import { launchWithDefect } from "../support/sampleProjects";
 
 /** Two phones of one account. The first has a defect that it made before signing in. */
 async function launchTwoPhones({ launchPhone, server }) {
   const account = await server.createAccount();
   const options = { apiUrl: server.baseUrl, isFirstLaunch: true };
-  const phones = [await launchPhone({ ...options, seed: seedDefect }), await launchPhone(options)];
+  const phones = [await launchWithDefect(launchPhone, options), await launchPhone(options)];
   for (const phone of phones) await signIn(phone, account);
   return phones;
 }
 
 async function editDescription(phone, defectId, text) {
   await phone.navigate("DefectDetail", { defectId });
-  await getButton(phone, "Edit description").click();
+  await pressButton(phone, "Edit description");
   await getField(phone, "Description").fill(text);
-  await getButton(phone, "Back").click();
+  await pressButton(phone, "Back");
 }
 
 test("of two phones' edits to one text the newer wins, the older is in the comment and the project shows a conflict", async ({
@@ -38,7 +24,7 @@ test("of two phones' edits to one text the newer wins, the older is in the comme
   server,
 }) => {
   const [first, second] = await launchTwoPhones({ launchPhone, server });
-  const defectId = first.seeded;
+  const { defectId } = first.seeded;
   for (const phone of [first, second]) await syncProjects(phone);
   await editDescription(first, defectId, "Hairline crack");
   await editDescription(second, defectId, "Crack up to the ceiling");
@@ -47,7 +33,7 @@ test("of two phones' edits to one text the newer wins, the older is in the comme
 
   for (const phone of [first, second]) {
     await expect(getButton(phone, /^Flat 12/)).toContainText(/conflict/i);
-    await getButton(phone, /^Flat 12/).click();
+    await pressButton(phone, /^Flat 12/);
     await expect(getButton(phone, /^1 conflict to review/)).toBeVisible();
     await phone.navigate("DefectDetail", { defectId });
     await expect(getVisibleText(phone, "Crack up to the ceiling")).toBeVisible();
@@ -57,10 +43,10 @@ test("of two phones' edits to one text the newer wins, the older is in the comme
 
 test("a photo taken on one phone opens offline on the other", async ({ launchPhone, server }) => {
   const [first, second] = await launchTwoPhones({ launchPhone, server });
-  const defectId = first.seeded;
+  const { defectId } = first.seeded;
   await expect(getButton(first, /^Flat 12/)).toBeVisible();
   await first.navigate("Camera", { defectId });
-  await getButton(first, "Take photo").click();
+  await pressButton(first, "Take photo");
 
   for (const phone of [first, second]) await syncProjects(phone);
   await second.setOnline(false);
@@ -74,16 +60,16 @@ test("an account is created with the code from its mail", async ({ launchPhone, 
   const email = "new-owner@example.com";
   const findMail = async () => (await server.readMails()).find(({ to }) => to.includes(email));
   const phone = await launchPhone({ apiUrl: server.baseUrl, isFirstLaunch: true });
-  await getButton(phone, "Sign in").click();
-  await getButton(phone, "Create account").click();
+  await pressButton(phone, "Sign in");
+  await pressButton(phone, "Create account");
   await getField(phone, "Your name").fill("Owner name");
   await getField(phone, "Email").fill(email);
   await getField(phone, "Password").fill("a long password");
-  await getButton(phone, "Send code").click();
+  await pressButton(phone, "Send code");
   await expect.poll(findMail, { timeout: 60_000 }).toBeDefined();
 
   await getField(phone, "Verification code").fill((await findMail()).text.match(/\b\d{6}\b/)[0]);
-  await getButton(phone, "Create account").click();
+  await pressButton(phone, "Create account");
   await phone.page.getByRole("tab", { name: "Settings" }).click();
 
   await expect(getButton(phone, `Owner name, ${email}`)).toBeVisible();

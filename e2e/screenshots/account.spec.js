@@ -1,69 +1,60 @@
-import { i18n } from "../../mobile/locales";
-import { getField } from "../support/accounts";
-import { test } from "../support/fakeApi";
-import { expect } from "../support/fixtures";
-import { LAYOUTS } from "../support/layouts";
-import { getButton, getVisibleText, launchSender } from "../support/sharing";
+import { launchSignedIn } from "../support/accounts";
+import { test } from "../support/fixtures";
+import { describeLayouts } from "../support/layouts";
+import { getField, pressButton } from "../support/locators";
 
 const EMAIL = "inspector@example.com";
 
-for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
-  const t = i18n.getFixedT(layout.language, "account");
-
-  async function captureState(phone, stateName, expectedTextKey) {
-    await expect(getVisibleText(phone, t(expectedTextKey))).toBeVisible();
-    await phone.saveScreenshot(`account/${stateName}-${layoutName}`);
-  }
-
-  test(`sign-in sheets, ${layoutName}`, async ({ launchPhone, fakeApi }) => {
+describeLayouts("account", ({ layout, t, captureScreen }) => {
+  test("sign-in sheets", async ({ launchPhone, fakeApi }) => {
     const phone = await launchPhone({ ...layout, apiUrl: fakeApi.baseUrl, isFirstLaunch: true });
-    await captureState(phone, "welcome", "welcome.headline");
+    await captureScreen(phone, "welcome", t("welcome.headline"));
 
-    await getButton(phone, t("signIn.action")).click();
-    await captureState(phone, "sign-in", "signIn.subtitle");
+    await pressButton(phone, t("signIn.action"));
+    await captureScreen(phone, "sign-in", t("signIn.subtitle"));
     await getField(phone, t("fields.email")).fill(EMAIL);
     await getField(phone, t("fields.password")).fill("wrong password");
-    await getButton(phone, t("signIn.action")).click();
-    await captureState(phone, "sign-in-refused", "errors.invalidCredentials");
+    await pressButton(phone, t("signIn.action"));
+    await captureScreen(phone, "sign-in-refused", t("errors.invalidCredentials"));
 
-    await getButton(phone, t("signIn.forgotPassword")).click();
-    await captureState(phone, "password-reset", "fields.newPassword");
-    await getButton(phone, t("common:actions.back")).click();
+    await pressButton(phone, t("signIn.forgotPassword"));
+    await captureScreen(phone, "password-reset", t("fields.newPassword"));
+    await pressButton(phone, t("common:actions.back"));
 
-    await getButton(phone, t("signIn.createAccount")).click();
-    await getButton(phone, t("codeRequest.action")).click();
-    await captureState(phone, "registration-invalid", "errors:required");
+    await pressButton(phone, t("signIn.createAccount"));
+    await pressButton(phone, t("codeRequest.action"));
+    await captureScreen(phone, "registration-invalid", t("errors:required"));
     await getField(phone, t("fields.displayName")).fill("Inspector");
     await getField(phone, t("fields.password")).fill("a long password");
-    await getButton(phone, t("codeRequest.action")).click();
+    await pressButton(phone, t("codeRequest.action"));
     await getField(phone, t("fields.code")).fill("048213");
-    await captureState(phone, "code", "code.title");
+    await captureScreen(phone, "code", t("code.title"));
   });
 
-  test(`account in Settings, ${layoutName}`, async ({ launchPhone, fakeApi }) => {
+  test("account in Settings", async ({ launchPhone, fakeApi }) => {
     const { user, token } = await fakeApi.createAccount();
     const account = { token, user: { ...user, email: EMAIL } };
-    const phone = await launchSender({ launchPhone, server: fakeApi }, { ...layout, account });
+    const phone = await launchSignedIn({ launchPhone, server: fakeApi }, { ...layout, account });
     await phone.navigate("Tabs", { screen: "Settings" });
-    await captureState(phone, "settings", "sync:lastSync.never");
+    await captureScreen(phone, "settings", t("sync:lastSync.never"));
 
-    await getButton(phone, t("deletion.title")).click();
-    await captureState(phone, "delete", "deletion.keepDescription");
+    await pressButton(phone, t("deletion.title"));
+    await captureScreen(phone, "delete", t("deletion.keepDescription"));
     await phone.page.getByRole("checkbox").click();
     await phone.setOnline(false);
-    await captureState(phone, "delete-offline", "deletion.offline");
-    await getButton(phone, t("common:actions.cancel")).click();
+    await captureScreen(phone, "delete-offline", t("deletion.offline"));
+    await pressButton(phone, t("common:actions.cancel"));
 
-    await getButton(phone, `${user.displayName}, ${EMAIL}`).click();
-    await getButton(phone, t("common:actions.save")).click();
-    await captureState(phone, "name-offline", "sync:errors.offline");
+    await pressButton(phone, `${user.displayName}, ${EMAIL}`);
+    await pressButton(phone, t("common:actions.save"));
+    await captureScreen(phone, "name-offline", t("sync:errors.offline"));
 
     await phone.setOnline(true);
     fakeApi.addFault({ status: 401 });
-    await getButton(phone, t("common:actions.save")).click();
-    await captureState(phone, "expired", "welcome.continueOffline");
-    await getButton(phone, t("welcome.continueOffline")).click();
-    await getButton(phone, t("common:actions.cancel")).click();
-    await captureState(phone, "settings-expired", "expired.title");
+    await pressButton(phone, t("common:actions.save"));
+    await captureScreen(phone, "expired", t("welcome.continueOffline"));
+    await pressButton(phone, t("welcome.continueOffline"));
+    await pressButton(phone, t("common:actions.cancel"));
+    await captureScreen(phone, "settings-expired", t("expired.title"));
   });
-}
+});

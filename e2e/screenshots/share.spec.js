@@ -1,12 +1,13 @@
 import QRCode from "qrcode";
 
+import { launchSignedIn } from "../support/accounts";
 import { waitForViewfinder } from "../support/camera";
 import { exportPdf } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 import { describeLayouts } from "../support/layouts";
 import { getVisibleText, pressButton, pressRow } from "../support/locators";
 import { saveScreenshot } from "../support/screenshots";
-import { launchSender, openShareLink, seedShare, waitForReceivedProject } from "../support/sharing";
+import { openShareLink, seedShare, waitForReceivedProject } from "../support/sharing";
 
 const FILE_PATH = /\/(photos|floor-plans|document-exports)\//;
 
@@ -33,7 +34,7 @@ describeLayouts("share", ({ layout, layoutName, t, captureScreen }) => {
   test.slow();
 
   test("sending", async ({ launchPhone, server }) => {
-    const phone = await launchSender({ launchPhone, server }, { ...layout, demo: true });
+    const phone = await launchSignedIn({ launchPhone, server }, { ...layout, demo: true });
     const { projectId, defectIds } = phone.demo;
     await phone.navigate("Documents", { projectId, documentType: "certificate" });
     await exportPdf(phone);
@@ -109,7 +110,7 @@ describeLayouts("share", ({ layout, layoutName, t, captureScreen }) => {
   });
 
   test("receiving", async ({ launchPhone, server }) => {
-    const sender = await launchSender({ launchPhone, server }, { language, demo: true });
+    const sender = await launchSignedIn({ launchPhone, server }, { language, demo: true });
     const share = await seedShare(sender, sender.demo.projectId, [report, certificate]);
     const phone = await launchPhone({ ...layout, apiUrl: server.baseUrl });
     const browserPage = await phone.page.context().newPage();
@@ -147,7 +148,7 @@ describeLayouts("share", ({ layout, layoutName, t, captureScreen }) => {
   });
 
   test("a received project, offline", async ({ launchPhone, server }) => {
-    const sender = await launchSender({ launchPhone, server }, { language, demo: true });
+    const sender = await launchSignedIn({ launchPhone, server }, { language, demo: true });
     const flatShare = await seedShare(sender, sender.demo.projectId, [report, certificate]);
     const studioShare = await seedShare(sender, sender.demo.reinspectedProjectId, []);
     const phone = await launchPhone({ ...layout, apiUrl: server.baseUrl });

@@ -1,8 +1,9 @@
-import { i18n } from "../../mobile/locales";
-import { test } from "../support/fakeApi";
-import { expect } from "../support/fixtures";
-import { LAYOUTS } from "../support/layouts";
-import { getButton, getVisibleText, launchSender } from "../support/sharing";
+import { randomUUID } from "node:crypto";
+
+import { launchSignedIn } from "../support/accounts";
+import { expect, test } from "../support/fixtures";
+import { describeLayouts } from "../support/layouts";
+import { buildPrefixPattern, getButton, getVisibleText, pressButton } from "../support/locators";
 
 const PUSH_PATH = /^\/sync\/push/;
 const FIELD_ERROR = {
@@ -27,70 +28,89 @@ async function seedConflicts({ database, importModule, demo }) {
   }
 }
 
-for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
-  const t = i18n.getFixedT(layout.language, "sync");
-  const getSyncButton = (phone) => getButton(phone, new RegExp(`^${t("button.name")}`));
+describeLayouts("sync", ({ layout, t, captureScreen }) => {
+  const getSyncButton = (phone) => getButton(phone, buildPrefixPattern(t("button.name")));
 
-  async function captureState(phone, stateName, expectedTextKey) {
-    await expect(getVisibleText(phone, t(expectedTextKey))).toBeVisible({ timeout: 60_000 });
-    await phone.saveScreenshot(`sync/${stateName}-${layoutName}`);
-  }
-
-  test(`sync sheet, ${layoutName}`, async ({ launchPhone, fakeApi }) => {
-    const phone = await launchSender({ launchPhone, server: fakeApi }, { ...layout, demo: true });
+  test("sync sheet", async ({ launchPhone, fakeApi }) => {
+    const phone = await launchSignedIn({ launchPhone, server: fakeApi }, { ...layout, demo: true });
     const retryButton = getButton(phone, t("common:actions.retry"));
     await expect(getSyncButton(phone)).toHaveText(/\d/);
-    await captureState(phone, "pending", "button.label");
+    await captureScreen(phone, "pending", t("button.label"));
 
     fakeApi.addFault({ dropConnection: true });
     await getSyncButton(phone).click();
-    await captureState(phone, "dropped", "errors.offline");
+    await captureScreen(phone, "dropped", t("errors.offline"));
     fakeApi.clearFaults();
 
     fakeApi.addFault({ count: 1, status: 500 });
     await retryButton.click();
-    await captureState(phone, "server-error", "errors.server");
+    await captureScreen(phone, "server-error", t("errors.server"));
 
     fakeApi.addFault({ path: PUSH_PATH, count: 1, status: 422, errors: [FIELD_ERROR] });
     fakeApi.addFault({ method: "PUT", count: 2, status: 503, errorCode: "storage_unavailable" });
     const resumeRequests = fakeApi.pauseRequests({ method: "PUT", skipCount: 6 });
     await retryButton.click();
     await expect(phone.page.getByRole("progressbar", { name: /\b6\b/ })).toBeVisible();
-    await captureState(phone, "running", "titles.running");
+    await captureScreen(phone, "running", t("titles.running"));
     resumeRequests();
     await expect(getVisibleText(phone, t("refusalReasons.string_too_long"))).toBeVisible({
       timeout: 60_000,
     });
-    await captureState(phone, "partial", "titles.partial");
+    await captureScreen(phone, "partial", t("titles.partial"));
 
     await retryButton.click();
-    await captureState(phone, "complete", "subtitles.complete");
+    await captureScreen(phone, "complete", t("subtitles.complete"));
   });
 
-  test(`sync without an account or a network, ${layoutName}`, async ({ launchPhone }) => {
+  test("sync without an account or a network", async ({ launchPhone }) => {
     const phone = await launchPhone(layout);
     await getSyncButton(phone).click();
-    await captureState(phone, "signed-out", "signInExplanation");
+    await captureScreen(phone, "signed-out", t("signInExplanation"));
 
-    await getButton(phone, t("common:actions.close")).click();
+    await pressButton(phone, t("common:actions.close"));
     await phone.setOnline(false);
     await getSyncButton(phone).click();
-    await captureState(phone, "offline", "titles.offline");
+    await captureScreen(phone, "offline", t("titles.offline"));
   });
 
-  test(`conflict review, ${layoutName}`, async ({ launchPhone }) => {
+  test("changes waiting from another phone", async ({ launchPhone, server, request }) => {
+    const { user, tokens } = await server.createAccount({ sessionCount: 2 });
+    const account = { user, token: tokens[0] };
+    const phone = await launchSignedIn({ launchPhone, server }, { ...layout, account });
+
+    // A push reaches the phone only after its socket has connected.
+    await expect(async () => {
+      const record = {
+        id: randomUUID(),
+        updatedAt: new Date(),
+        title: "Flat 12",
+        propertyType: "apartment",
+        status: "draft",
+        inspectionDate: "2027-01-09",
+      };
+      await request.post(`${server.baseUrl}/sync/push`, {
+        headers: { Authorization: `Bearer ${tokens[1]}` },
+        data: { batchId: randomUUID(), projects: [{ record, baseRecord: null }] },
+        failOnStatusCode: true,
+      });
+      await expect(getSyncButton(phone)).toContainText(t("button.new"), { timeout: 2000 });
+    }).toPass({ timeout: 30_000 });
+    await captureScreen(phone, "changes-waiting");
+  });
+
+  test("conflict review", async ({ launchPhone }) => {
     const phone = await launchPhone({ ...layout, demo: true, seed: seedConflicts });
     await phone.navigate("Project", { projectId: phone.demo.projectId });
-    await captureState(phone, "conflict-banner", "conflicts.bannerMessage");
+    await captureScreen(phone, "conflict-banner", t("conflicts.bannerMessage"));
 
     await getVisibleText(phone, t("conflicts.bannerMessage")).click();
-    await captureState(phone, "conflicts", "conflicts.restoreOlder");
+    await captureScreen(phone, "conflicts", t("conflicts.restoreOlder"));
 
-    await getButton(phone, t("conflicts.keepNewer")).click();
+    await pressButton(phone, t("conflicts.keepNewer"));
     await expect(getButton(phone, t("conflicts.keepNewer"))).toBeHidden();
-    await captureState(phone, "conflicts-both-kept", "conflicts.bothKept");
+    await captureScreen(phone, "conflicts-both-kept", t("conflicts.bothKept"));
 
-    await getButton(phone, t("conflicts.markReviewed")).click();
-    await captureState(phone, "conflicts-empty", "conflicts.empty.title");
+    await pressButton(phone, t("conflicts.markReviewed"));
+    await captureScreen(phone, "conflicts-empty", t("conflicts.empty.title"));
   });
-}
+});

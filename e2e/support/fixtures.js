@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { test as baseTest, expect } from "@playwright/test";
 import express from "express";
 
+import { startFakeApiServer } from "../../dev/fakeApi/startFakeApiServer";
 import { startTestServer } from "../../dev/server/testServer";
 import { launchPhone } from "./launchPhone";
 import { WEB_EXPORT_DIRECTORY } from "./paths";
@@ -35,6 +36,13 @@ export const test = baseTest.extend({
     },
     { scope: "worker" },
   ],
+
+  /** The in-memory API, for the states that need a slow or failing server. */
+  fakeApi: async ({}, use) => {
+    const server = await startFakeApiServer();
+    await use(server);
+    await server.stop();
+  },
 
   /** Each call starts the app on a new phone. An uncaught error on any of them fails the test. */
   launchPhone: async ({ browser, appUrl }, use) => {

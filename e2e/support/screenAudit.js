@@ -8,7 +8,8 @@ export function auditScreen() {
   const NATIVE_ROLE_SELECTOR = "[role], a[href], button, input, textarea";
   // A longer run of letters is a user's text that no line could hold.
   const WORD_PATTERN = /(?<!\p{L})\p{L}{2,24}(?!\p{L})/gu;
-  const READABLE_PATTERN = /[\p{L}\p{N}]/u;
+  // Icons are private-use characters.
+  const READABLE_PATTERN = /[^\s\p{Private_Use}]/u;
 
   const violations = new Set();
   const getName = (element) => element.ariaLabel ?? element.textContent;

@@ -1,13 +1,5 @@
 import { expect } from "./fixtures";
 
-/** Starts a phone that is signed in to `account`, by default a new one. */
-export async function launchSender({ launchPhone, server }, { account, ...options } = {}) {
-  const seedArgument = account ?? (await server.createAccount());
-  const apiUrl = server.baseUrl;
-  const phone = await launchPhone({ ...options, apiUrl, seed: seedSession, seedArgument });
-  return { ...phone, account: seedArgument };
-}
-
 /** Exports `documents` (options of exportDocument), syncs and shares, without using the screens. */
 export function seedShare(sender, projectId, documents) {
   const seedArgument = { ...sender.account, projectId, documents };
@@ -25,17 +17,7 @@ export async function waitForReceivedProject(phone) {
   return (await getRoute()).params.projectId;
 }
 
-// The functions below run in the page.
-
-async function seedSession({ database, deviceServices, importModule }, { user, token }) {
-  await importModule("api/tokenStore").saveToken(deviceServices.secureStore, user.id, token);
-  await database.write(async (transaction) => {
-    await importModule("database/ownership").activateAccount(transaction, user.id);
-    const session = { user, isOnboarded: true };
-    await importModule("database/settings").saveSetting(transaction, "session", session);
-  });
-}
-
+// Runs in the page.
 async function exportAndShare(bridge, { user, token, projectId, documents }) {
   const { deviceServices, importModule } = bridge;
   const database = importModule("database/connection").scopeToOwner(bridge.database, user.id);
