@@ -8,6 +8,7 @@ import { OverlayHost } from "./browser/overlay";
 import { waitForTestSetup } from "./browser/testBridge";
 import "./browser/sheetLayer.css";
 import "./browser/switch.css";
+import "./browser/textArea.css";
 import "./browser/toastLayer.css";
 import { getDevApiUrl } from "./getDevApiUrl";
 

@@ -77,7 +77,7 @@ test("failed upload and missing download", async ({ launchPhone }) => {
   await pressButton(phone, /^Photo 1 of 2/);
   await captureScreen(phone, "viewer-upload-failed", /^Upload failed/);
   await pressButton(phone, "Next photo");
-  await captureScreen(phone, "viewer-not-downloaded", /^This photo is not on this phone/);
+  await captureScreen(phone, "viewer-not-downloaded", /^This photo isn't on this phone/);
 });
 
 test("camera permission denied", async ({ launchPhone }) => {

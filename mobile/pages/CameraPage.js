@@ -23,8 +23,8 @@ export default function CameraPage({ navigation, route }) {
 
   if (!query.data) {
     return (
-      <Screen closable dark={query.isPending} scroll={false}>
-        {!query.isPending && <QueryState query={query} />}
+      <Screen closable dark={query.isPending} scroll={false} title={t("camera.title")}>
+        <QueryState query={query} />
       </Screen>
     );
   }

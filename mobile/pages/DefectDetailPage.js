@@ -25,7 +25,7 @@ export default function DefectDetailPage({ navigation, route }) {
 
   if (!query.data) {
     return (
-      <Screen scroll={false}>
+      <Screen scroll={false} title={t("detail.title")}>
         <QueryState query={query} />
       </Screen>
     );

@@ -10,6 +10,7 @@ import FloatingButton from "../components/ui/FloatingButton";
 import ListRow from "../components/ui/ListRow";
 import QueryState from "../components/ui/QueryState";
 import Screen from "../components/ui/Screen";
+import SeverityChip from "../components/ui/SeverityChip";
 import SwipeableRow from "../components/ui/SwipeableRow";
 import { getTabId } from "../domain/checklist";
 import { useSavedDefectDeletion, useSavedDefects } from "../hooks/useSavedDefects";
@@ -36,7 +37,8 @@ export default function MyDefectsPage() {
         {(accessibilityProps) => (
           <ListRow
             title={savedDefect.text}
-            subtitle={t(`common:severity.${savedDefect.severity}`)}
+            aria-label={`${savedDefect.text}, ${t(`common:severity.${savedDefect.severity}`)}`}
+            badge={<SeverityChip severity={savedDefect.severity} />}
             onPress={() => setSheetProps({ savedDefect })}
             {...accessibilityProps}
           />

@@ -26,8 +26,8 @@ export default function PhotoViewerPage({ navigation, route }) {
     // A defect whose last photo was deleted is reported like a deleted defect.
     const emptyQuery = query.data ? { data: null } : query;
     return (
-      <Screen closable dark={query.isPending} scroll={false}>
-        {!query.isPending && <QueryState query={emptyQuery} />}
+      <Screen closable dark={query.isPending} scroll={false} title={t("viewer.title")}>
+        <QueryState query={emptyQuery} />
       </Screen>
     );
   }

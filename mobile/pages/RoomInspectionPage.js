@@ -31,7 +31,7 @@ export default function RoomInspectionPage({ navigation, route }) {
 
   if (!query.data) {
     return (
-      <Screen whiteHeader scroll={false}>
+      <Screen whiteHeader scroll={false} title={t("room.title")}>
         <QueryState query={query} />
       </Screen>
     );

@@ -7,7 +7,6 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useSignIn } from "../../hooks/useSignIn";
 import { useToast } from "../../hooks/useToast";
 import { spacing, typography } from "../../styles/tokens";
-import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import FormTextField from "../ui/FormTextField";
 import Sheet from "../ui/Sheet";
@@ -32,8 +31,13 @@ export default function VerificationCodeSheet({ request, onSignedIn, onBack }) {
   });
 
   return (
-    <Sheet visible title={t("code.title")} closeLabel={t("common:actions.back")} onClose={onBack}>
-      <AppText muted>{t(`code.${purpose}.message`, { email })}</AppText>
+    <Sheet
+      visible
+      title={t("code.title")}
+      subtitle={t(`code.${purpose}.message`, { email })}
+      closeLabel={t("common:actions.back")}
+      onClose={onBack}
+    >
       <FormTextField
         control={form.control}
         name="code"

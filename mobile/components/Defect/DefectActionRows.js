@@ -24,7 +24,7 @@ export default function DefectActionRows({ defect, isSaved, onOccurrenceAdded, o
         onPress={handleAddOccurrence}
       />
       <Divider />
-      <ListRow icon="copy-outline" title={t("copy.title")} onPress={onCopy} />
+      <ListRow icon="copy-outline" title={t("copy.title")} chevron={false} onPress={onCopy} />
       {defect.catalogDefectId === null && (
         <>
           <Divider />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { formatPartLabel, joinDetails } from "../../documents/formatting";
 import { VERDICT_TONES } from "../../domain/verdict";
 import { LANGUAGE_NAMES } from "../../locales";
-import { colors, spacing } from "../../styles/tokens";
+import { colors, iconSizes, spacing } from "../../styles/tokens";
 import { formatDateTime } from "../../utils/dates";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -70,7 +70,8 @@ export default function HistoryCard({ documentExport, onOpen, onShowActions }) {
         </View>
       </Touchable>
       <IconButton
-        icon="ellipsis-horizontal"
+        icon="ellipsis-vertical"
+        size={iconSizes.sm}
         label={t("history.actions", { name: [title, ...details].join(", ") })}
         color={colors.textMuted}
         onPress={onShowActions}

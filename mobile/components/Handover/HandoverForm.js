@@ -35,6 +35,8 @@ export default function HandoverForm({ handover }) {
   return (
     <>
       <Banner message={t("intro")} />
+
+      {renderHeading("entries")}
       <HandoverEntries {...handover} />
 
       {renderHeading("remedy")}

@@ -25,6 +25,7 @@ export default function DraggableRoomRow({ room, canMoveUp, canMoveDown, onMove 
     <Card padded={false} style={styles.row}>
       <Pressable
         accessible={false}
+        tabIndex={-1}
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={handleLongPress}
         style={styles.dragArea}

@@ -4,7 +4,7 @@ import { TabBar, TabView } from "react-native-tab-view";
 
 import { getCategoryName } from "../../catalog/categories";
 import { getTabId } from "../../domain/checklist";
-import { borderWidths, colors, sizes, spacing } from "../../styles/tokens";
+import { borderWidths, colors, contentColumn, sizes, spacing } from "../../styles/tokens";
 import CategoryChecklist from "./CategoryChecklist";
 import CategoryTabLabel from "./CategoryTabLabel";
 
@@ -43,7 +43,8 @@ export default function CategoryPager({
             {...tabBarProps}
             scrollEnabled
             pressColor={colors.primaryTint}
-            style={styles.tabBar}
+            // A received room has few tabs, which line up with the list on a tablet.
+            style={[styles.tabBar, project.readOnly && contentColumn]}
             tabStyle={styles.tab}
             indicatorStyle={styles.indicator}
           />

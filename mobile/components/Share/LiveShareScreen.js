@@ -81,6 +81,9 @@ export default function LiveShareScreen({ project, shares, isOnline, onCreate, o
       actions={isOnline && <IconButton icon="add" label={t("live.newCode")} onPress={onCreate} />}
       footer={footer}
     >
+      {!isOnline && (
+        <Banner tone="neutral" icon="cloud-offline-outline" message={t("live.offline")} />
+      )}
       {hasChangedSinceShare(project, share) && (
         <Banner
           tone="warning"
@@ -96,9 +99,6 @@ export default function LiveShareScreen({ project, shares, isOnline, onCreate, o
           tone="success"
           message={formatShareTime("opened", share.openedAt, translation)}
         />
-      )}
-      {!isOnline && (
-        <Banner tone="neutral" icon="cloud-offline-outline" message={t("live.offline")} />
       )}
       <ShareContentsCard counts={share} documentCount={countSharedDocuments(project, share)} />
       {otherShares.length > 0 && (

@@ -55,7 +55,7 @@ export default function ProjectSharing({ project }) {
 
   const documentsButton = (
     <Button
-      variant="text"
+      variant="secondary"
       label={t("sendPdf")}
       onPress={() => navigation.navigate("Documents", { projectId: project.id })}
     />

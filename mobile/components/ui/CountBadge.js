@@ -1,6 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { colors, iconSizes, radii, sizes, spacing, tones } from "../../styles/tokens";
+import {
+  colors,
+  iconSizes,
+  MAX_SINGLE_LINE_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  tones,
+} from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -10,7 +18,12 @@ export default function CountBadge({ count, icon, tone = "primary", filled = fal
   return (
     <View style={[styles.badge, { backgroundColor: filled ? fill : background }, style]}>
       {icon && <Icon name={icon} size={iconSizes.xs} color={contentColor} />}
-      <AppText variant="smallStrong" color={contentColor} style={styles.count}>
+      <AppText
+        variant="smallStrong"
+        color={contentColor}
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+        style={styles.count}
+      >
         {count}
       </AppText>
     </View>

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: borderWidths.thin,
-    borderColor: colors.divider,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.round,
     backgroundColor: colors.card,
   },

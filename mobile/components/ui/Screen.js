@@ -9,7 +9,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { borderWidths, colors, contentColumn, sizes, spacing } from "../../styles/tokens";
+import { borderWidths, colors, contentColumn, shadows, sizes, spacing } from "../../styles/tokens";
 import ScreenHeader from "./ScreenHeader";
 import TabHeader from "./TabHeader";
 
@@ -36,6 +36,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = tab ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
 
@@ -57,7 +58,13 @@ export default function Screen({
       ]}
     >
       {dark && isFocused && <StatusBar style="light" />}
-      <View style={[whiteHeader && styles.whiteHeader, { paddingTop: insets.top }]}>
+      <View
+        style={[
+          whiteHeader && styles.whiteHeader,
+          scroll && isScrolled && styles.raisedHeader,
+          { paddingTop: insets.top },
+        ]}
+      >
         {tab ? (
           <TabHeader title={title} actions={actions} />
         ) : (
@@ -76,6 +83,7 @@ export default function Screen({
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + sizes.touchTarget}
             keyboardShouldPersistTaps="handled"
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
             style={styles.body}
             contentContainerStyle={[styles.scrollContainer, { paddingBottom: bodyInset }]}
           >
@@ -110,6 +118,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   darkScreen: { backgroundColor: colors.black },
   whiteHeader: { backgroundColor: colors.card },
+  raisedHeader: { ...shadows.raised, zIndex: 1 },
   body: { flex: 1 },
   scrollContainer: { flexGrow: 1 },
   scrollContent: {

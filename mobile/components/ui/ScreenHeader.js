@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useBackButton } from "../../hooks/useBackButton";
-import { colors, contentColumn, sizes, spacing } from "../../styles/tokens";
+import {
+  colors,
+  contentColumn,
+  MAX_SINGLE_LINE_FONT_SCALE,
+  sizes,
+  spacing,
+} from "../../styles/tokens";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
@@ -36,6 +42,7 @@ export default function ScreenHeader({ title, subtitle, actions, dark, closable,
             variant="caption"
             color={dark ? colors.textMutedOnDark : colors.textMuted}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { fieldStyles } from "../../styles/fieldStyles";
-import { colors, iconSizes, MAX_FONT_SCALE, radii, spacing } from "../../styles/tokens";
+import { colors, iconSizes, MAX_SINGLE_LINE_FONT_SCALE, radii, spacing } from "../../styles/tokens";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
@@ -21,7 +21,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
         style={fieldStyles.input}
         {...inputProps}
       />

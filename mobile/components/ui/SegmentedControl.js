@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, sizes, spacing, tones } from "../../styles/tokens";
@@ -5,7 +6,10 @@ import AppText from "./AppText";
 import Field from "./Field";
 import Touchable from "./Touchable";
 
-/** A single choice among `options` ({ value, label, tone? }); `tone` colors the selected label. */
+/**
+ * A single choice among `options` ({ value, label, tone? }); `tone` colors the selected label.
+ * Labels that do not fit on one line are stacked, one to a line.
+ */
 export default function SegmentedControl({
   label,
   hideLabel = false,
@@ -14,6 +18,12 @@ export default function SegmentedControl({
   value,
   onChange,
 }) {
+  const [isStacked, setIsStacked] = useState(false);
+
+  function handleSegmentLayout(event) {
+    if (event.nativeEvent.layout.y > 0) setIsStacked(true);
+  }
+
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint}>
       <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -27,7 +37,8 @@ export default function SegmentedControl({
               aria-checked={isSelected}
               aria-label={option.label}
               onPress={() => onChange(option.value)}
-              style={styles.target}
+              onLayout={handleSegmentLayout}
+              style={[styles.target, isStacked && styles.stackedTarget]}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                 <AppText
@@ -54,6 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   target: { flexGrow: 1, maxWidth: "100%", minHeight: sizes.touchTarget, padding: spacing.xs },
+  stackedTarget: { width: "100%" },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -70,23 +70,23 @@ export default function SheetPanel({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.handle} />
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <AppText role="heading" variant="title" numberOfLines={3}>
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
                 {title}
               </AppText>
-              {Boolean(subtitle) && (
-                <AppText variant="secondary" muted>
-                  {subtitle}
-                </AppText>
+              {!hideCloseButton && (
+                <Button
+                  variant="text"
+                  label={closeLabel ?? t("actions.cancel")}
+                  onPress={onCancel ?? handleClose}
+                  style={styles.closeButton}
+                />
               )}
             </View>
-            {!hideCloseButton && (
-              <Button
-                variant="text"
-                label={closeLabel ?? t("actions.cancel")}
-                onPress={onCancel ?? handleClose}
-                style={styles.closeButton}
-              />
+            {Boolean(subtitle) && (
+              <AppText variant="secondary" muted>
+                {subtitle}
+              </AppText>
             )}
           </View>
           <View
@@ -116,17 +116,19 @@ const styles = StyleSheet.create({
     width: sizes.sheetHandleWidth,
     height: spacing.xs,
     alignSelf: "center",
-    marginVertical: spacing.sm,
+    marginTop: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.fieldBorder,
   },
-  header: {
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  // The subtitle overlaps the empty lower edge of the close button's target.
+  titleRow: {
+    zIndex: 1,
     flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    alignItems: "flex-start",
+    marginBottom: -spacing.sm,
   },
-  titles: { flex: 1, paddingVertical: spacing.xs },
+  title: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.sm },
   closeButton: { marginRight: -spacing.gutter },
   content: { gap: spacing.lg },
   paddedContent: { paddingHorizontal: spacing.gutter },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, radii, shadows, sizes, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
@@ -12,8 +12,9 @@ const APPEARANCES = {
 
 export default function Toast({ message, type = "normal" }) {
   const { icon, backgroundColor } = APPEARANCES[type];
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.gutter;
   return (
-    <View style={[styles.toast, { backgroundColor }]}>
+    <View style={[styles.toast, { width, backgroundColor }]}>
       <Icon name={icon} color={colors.white} />
       <AppText role="alert" variant="secondaryMedium" color={colors.white} style={styles.message}>
         {message}
@@ -25,12 +26,11 @@ export default function Toast({ message, type = "normal" }) {
 const styles = StyleSheet.create({
   toast: {
     ...shadows.toast,
-    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
-    marginTop: spacing.md,
+    marginTop: spacing.sm,
     marginBottom: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -93,7 +93,7 @@ th { background: ${colors.page}; color: ${colors.textMuted}; font-size: 9.5px; }
 .legend { display: flex; gap: 16px; margin-top: 10px; }
 .legend > span { display: flex; gap: 5px; align-items: center; }
 
-.signatures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 20px; margin-top: 10px; }
+.signatures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 20px; margin-top: 20px; }
 .signature-line { display: flex; align-items: flex-end; height: 56px; margin-bottom: 5px; padding-bottom: 3px; border-bottom: 1px solid ${colors.text}; }
 .ink { width: 100%; height: 100%; }
 .witness .signature-line { height: 36px; }

@@ -127,7 +127,7 @@ test("an export shows its progress", async () => {
 
   await pressButton(app, "Export PDF");
 
-  expect(await screen.findByText("Making the PDF · 60%")).toBeOnTheScreen();
+  expect(await screen.findByText("Creating the PDF · 60%")).toBeOnTheScreen();
   printJob.resolve(app.device.createCapture());
   await waitFor(() => expect(screen.queryByRole("progressbar")).toBeNull());
 });
