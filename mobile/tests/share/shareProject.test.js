@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { deleteRecord } from "../../database/deletion";
 import { listDocumentExports } from "../../database/documentExports";
@@ -262,4 +263,16 @@ describe("a live code", () => {
     expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
     expect(await findDisplayedShareId()).toBe(share.id);
   });
+});
+
+test("Android's back button returns from the form for another code to the live one", async () => {
+  const app = await renderSharePage(sender);
+  const share = await createCode(app);
+  jest.replaceProperty(Platform, "OS", "android");
+  await pressButton(app, "New code");
+  await screen.findAllByRole("checkbox");
+
+  await app.pressBackButton();
+
+  expect(await findDisplayedShareId()).toBe(share.id);
 });
