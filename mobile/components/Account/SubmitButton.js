@@ -5,9 +5,7 @@ import Button from "../ui/Button";
 export default function SubmitButton({ form, label }) {
   return (
     <>
-      {form.errorMessage && (
-        <Banner role="alert" aria-live="assertive" tone="danger" message={form.errorMessage} />
-      )}
+      {form.errorMessage && <Banner role="alert" tone="danger" message={form.errorMessage} />}
       <Button label={label} busy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

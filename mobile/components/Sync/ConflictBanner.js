@@ -5,7 +5,7 @@ import { useConflictCount } from "../../hooks/useConflicts";
 import Banner from "../ui/Banner";
 
 /** Leads to the unreviewed conflicts of a project, or without `projectId` of the whole account. */
-export default function ConflictBanner({ projectId, onOpen, style }) {
+export default function ConflictBanner({ projectId, onOpen }) {
   const { t } = useTranslation("sync");
   const navigation = useNavigation();
   const conflictCount = useConflictCount(projectId);
@@ -23,7 +23,6 @@ export default function ConflictBanner({ projectId, onOpen, style }) {
       title={t("conflicts.bannerTitle", { count: conflictCount })}
       message={t("conflicts.bannerMessage")}
       onPress={handlePress}
-      style={style}
     />
   );
 }

@@ -25,7 +25,7 @@ export function saveSession(changes) {
 }
 
 /** Notes that the server no longer accepts the token of `userId`. The account's data stays. */
-export function expireSession(userId) {
+function expireSession(userId) {
   return async (dispatch, getState, { deviceServices }) => {
     if (getState().session.user?.id !== userId) return;
     await dispatch(saveSession({ isExpired: true }));
