@@ -12,6 +12,6 @@ module.exports = defineConfig({
   use: { actionTimeout: 20_000, launchOptions: getChromiumOptions() },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
-    { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "screenshots", testDir: "e2e/screenshots", fullyParallel: true },
   ],
 });

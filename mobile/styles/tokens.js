@@ -84,7 +84,7 @@ export const typography = {
 };
 
 export const MAX_FONT_SCALE = 2;
-/** Text that cannot wrap: a header's subtitle, a search field, a badge. */
+/** Text that should stay on one line: a header, a search field, a badge. */
 export const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 /** Titles grow less than body text, as they do in the system's own text styles. */
 export const MAX_TITLE_FONT_SCALES = { largeTitle: 1.1, title: 1.25, heading: 1.5 };

@@ -34,6 +34,7 @@ export default function ScreenHeader({ title, subtitle, actions, dark, closable,
           variant="heading"
           color={dark ? colors.white : colors.text}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
         >
           {title}
         </AppText>
