@@ -25,7 +25,7 @@ class Settings(DatabaseSettings):
     media_directory: Path
     public_base_url: Annotated[str, Field(pattern=r"^https?://")]
     cors_origins: list[str] = []
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR", "CRITICAL"] = "INFO"
 
     signing_secret: SecretStr
     session_lifetime_days: int = 180

@@ -20,7 +20,12 @@ beforeAll(async () => {
   });
   databaseUrl.host = `127.0.0.1:${postgresProxy.port}`;
   redisUrl.host = `127.0.0.1:${redisProxy.port}`;
-  const environment = { DATABASE_URL: databaseUrl.href, REDIS_URL: redisUrl.href };
+  const environment = {
+    DATABASE_URL: databaseUrl.href,
+    REDIS_URL: redisUrl.href,
+    // Each outage below would log an expected error.
+    LOG_LEVEL: "CRITICAL",
+  };
   server = await startTestServer({ environment });
   await server.stopWorker();
 }, SERVER_START_TIMEOUT_MS);
