@@ -6,7 +6,8 @@ import { buildJpeg } from "../support/jpeg";
 import { findButton, pressButton } from "../support/screenActions";
 import { renderDocuments, shareFile } from "./renderDocuments";
 
-const LARGE_PREVIEW_BYTE_COUNT = 6_000_000;
+// Two previews of this size fit in one part, and four do not.
+const LARGE_PREVIEW_BYTE_COUNT = 4_000_000;
 
 function exportCertificate({ database, device }, { projectId }) {
   const options = { projectId, type: "certificate", language: "en", signerName: "" };
