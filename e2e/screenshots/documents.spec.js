@@ -46,7 +46,10 @@ describeLayouts("documents", ({ layout, t, captureScreen }) => {
     await exportPdf(phone);
     await captureScreen(phone, "certificate-signed");
     await pressButton(phone, t("history.title"));
-    await page.getByText(/^3 /).last().waitFor();
+    await page
+      .getByText(t("history.signatureCount", { count: 3 }))
+      .last()
+      .waitFor();
     await captureScreen(phone, "history");
   });
 
