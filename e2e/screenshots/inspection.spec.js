@@ -40,6 +40,8 @@ describeLayouts("inspection", ({ layout, t, captureScreen }) => {
     await page.getByRole("dialog").getByRole("checkbox").first().tap();
     await captureScreen(phone, "copy", page.getByRole("checkbox", { checked: true }));
     await pressButton(phone, t("common:actions.cancel"));
+    // A tap that a closing sheet intercepts is retried after a scroll, which shifts the pager.
+    await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
     await page.getByRole("button", { expanded: false }).first().tap();
     await captureScreen(phone, "guide", page.getByRole("button", { expanded: true }));
     await page.getByRole("tab").nth(1).tap();
