@@ -6,7 +6,9 @@ export const getField = ({ page }, label) => page.getByLabel(label, { exact: tru
 export const getVisibleText = ({ page }, text) =>
   page.getByText(text).filter({ visible: true }).first();
 
-export const buildPrefixPattern = (text) => new RegExp(`^${RegExp.escape(text)}`);
+/** Matches an accessible name, in which a no-break space has become a plain one. */
+export const buildPrefixPattern = (text) =>
+  new RegExp(`^${RegExp.escape(text.replaceAll("\u00a0", " "))}`);
 
 export const pressButton = (phone, name) => getButton(phone, name).click();
 
