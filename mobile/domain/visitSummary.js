@@ -26,7 +26,7 @@ export function numberVisits(visits) {
  * visit depends on its stored results alone, so no later change of status alters it.
  */
 export function getOutcome(visit, defect, visitResult) {
-  if (defect.visitId === visit.id) return "new";
+  if (defect.visitId === visit.id && visitResult?.result !== "fixed") return "new";
   if (visitResult) return visitResult.result ?? "not_checked";
   return visit.isOpen && isOutstanding(defect) ? "not_checked" : null;
 }

@@ -38,6 +38,16 @@ test("a defect recorded during a visit counts as new", async () => {
   expect(counts).toEqual({ fixed: 1, not_fixed: 0, not_checked: 0, new: 1 });
 });
 
+test("a defect found and repaired during one visit counts as fixed", async () => {
+  const fixture = await createVisitFixture({ status: "fixed" });
+  const { visitId } = await fixture.startVisit();
+  const newDefect = await fixture.addDefect();
+
+  await setDefectStatus(fixture.database, newDefect.id, "fixed");
+
+  expect(await getOutcomes(fixture, visitId)).toEqual(["fixed"]);
+});
+
 test("the next visit checks the new defect and not the fixed one", async () => {
   const fixture = await createVisitFixture();
   const firstKey = await fixture.startVisit();
