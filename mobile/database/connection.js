@@ -1,3 +1,4 @@
+import { throttle } from "es-toolkit";
 import pLimit from "p-limit";
 
 import { AppError } from "../domain/errors";
@@ -5,6 +6,7 @@ import { migrateDatabase } from "./migrations";
 
 const SQLITE_FULL_MESSAGE = "database or disk is full";
 const NO_TRANSACTION_MESSAGE = "no transaction is active";
+const NOTIFICATION_INTERVAL_MS = 500;
 
 /** Direct access to the connection, for the job that holds the queue. Nested calls join it. */
 function createTransaction({ connection, createId, getNow }, ownerId) {
@@ -79,6 +81,24 @@ export function scopeToOwner(database, ownerId) {
     getFirst: (sql, parameters) => read(() => transaction.getFirst(sql, parameters)),
     run: (sql, parameters) => write(() => transaction.run(sql, parameters)),
   };
+}
+
+/**
+ * Runs `job(database)` for work that commits once or twice per file. Listeners are notified at most
+ * every NOTIFICATION_INTERVAL_MS and at the end, so that screen queries do not fill the queue.
+ */
+export async function runWithThrottledNotifications(database, job) {
+  const notifyListeners = throttle(
+    () => database.listeners.forEach((listener) => listener()),
+    NOTIFICATION_INTERVAL_MS,
+  );
+  const listeners = new Set([notifyListeners]);
+  try {
+    return await job(scopeToOwner({ ...database, listeners }, database.ownerId));
+  } finally {
+    notifyListeners.flush();
+    notifyListeners.cancel();
+  }
 }
 
 const getCurrentTimestamp = () => new Date().toISOString();

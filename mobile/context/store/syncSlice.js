@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { scopeToOwner } from "../../database/connection";
+import { runWithThrottledNotifications, scopeToOwner } from "../../database/connection";
 import { readSyncAccount } from "../../database/syncAccounts";
 import { AppError } from "../../domain/errors";
 import { INITIAL_SYNC_PROGRESS, runSync } from "../../sync/runSync";
@@ -58,8 +58,10 @@ function performSync(signal) {
   return async (dispatch, getState, { database, deviceServices }) => {
     async function syncAccount(client) {
       const ownerDatabase = scopeToOwner(database, getState().session.user.id);
-      const context = { database: ownerDatabase, deviceServices, client };
-      const result = await runSync(context, (progress) => dispatch(syncProgressed(progress)));
+      const reportProgress = (progress) => dispatch(syncProgressed(progress));
+      const result = await runWithThrottledNotifications(ownerDatabase, (throttledDatabase) =>
+        runSync({ database: throttledDatabase, deviceServices, client }, reportProgress),
+      );
       // A sync that sent edits leaves out this request, and so needs only two.
       await dispatch(syncProfile(client, { shouldFetch: result.sentCount === 0 }));
       return describeResult(result);

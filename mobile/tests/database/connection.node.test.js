@@ -1,3 +1,4 @@
+import { runWithThrottledNotifications } from "../../database/connection";
 import { readSettings, saveSetting } from "../../database/settings";
 import { createFakeDevice } from "../support/createFakeDevice";
 import { createTestDatabase } from "../support/createTestDatabase";
@@ -48,4 +49,19 @@ test("a database written by a newer release is refused", async () => {
   await database.run("PRAGMA user_version = 999");
 
   await expect(createTestDatabase({ device })).rejects.toMatchObject({ code: "appOutdated" });
+});
+
+test("a throttled job notifies listeners after its first and its last commit", async () => {
+  const database = await createTestDatabase();
+  const listener = jest.fn();
+  database.subscribe(listener);
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
+  await runWithThrottledNotifications(database, async (throttledDatabase) => {
+    for (const signerName of ["A", "B", "C", "D"]) {
+      await saveSetting(throttledDatabase, "signerName", signerName);
+    }
+  }).finally(jest.useRealTimers);
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });
