@@ -7,6 +7,8 @@ import { migrateDatabase } from "./migrations";
 const SQLITE_FULL_MESSAGE = "database or disk is full";
 const NO_TRANSACTION_MESSAGE = "no transaction is active";
 const NOTIFICATION_INTERVAL_MS = 500;
+// The default of 2,000 KiB is smaller than one project with 1,200 defects.
+const PAGE_CACHE_KIB = 16_000;
 
 /** Direct access to the connection, for the job that holds the queue. Nested calls join it. */
 function createTransaction({ connection, createId, getNow }, ownerId) {
@@ -107,6 +109,7 @@ const getCurrentTimestamp = () => new Date().toISOString();
 export async function openDatabase({ connection, createId, getNow = getCurrentTimestamp }) {
   // With synchronous = FULL a commit also survives a power loss.
   await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
+  await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB};`);
   const database = scopeToOwner(
     { connection, createId, getNow, enqueue: pLimit(1), listeners: new Set() },
     null,

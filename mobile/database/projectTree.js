@@ -1,13 +1,28 @@
 import { groupBy } from "es-toolkit";
 
 import { numberRooms } from "../domain/numbering";
+import { COLLECTIONS } from "./collections";
 import { getFloorPlan } from "./floorPlans";
 import { getProject } from "./projects";
 import { getRecord, listRecords } from "./records";
-import { IS_LIVE, JSON_LIST, selectRows } from "./rows";
+import { decodeRow, IS_LIVE, JSON_LIST, selectRows } from "./rows";
+
+const RECORD_COLUMNS = ["id", "projectId", "updatedAt", "deleted"];
+const PHOTO_FILE_COLUMNS = ["localPath", "previewPath", "remotePath", "uploadState"];
+
+/** Like `selectRows` without the sync columns, which are more than half of a synced row. */
+async function selectContent(reader, collectionName, condition, parameters) {
+  const columns = [
+    ...RECORD_COLUMNS,
+    ...Object.keys(COLLECTIONS[collectionName].schema.shape),
+    ...(collectionName === "photos" ? PHOTO_FILE_COLUMNS : []),
+  ];
+  const sql = `SELECT ${columns.join(", ")} FROM ${collectionName} WHERE ${condition}`;
+  return (await reader.getAll(sql, parameters)).map(decodeRow);
+}
 
 async function groupByDefect(reader, tableName, defects, orderBy) {
-  const rows = await selectRows(
+  const rows = await selectContent(
     reader,
     tableName,
     `defectId IN ${JSON_LIST} AND ${IS_LIVE} ORDER BY ${orderBy}`,
@@ -19,7 +34,7 @@ async function groupByDefect(reader, tableName, defects, orderBy) {
 /** Returns the project's numbered rooms, holding the defects whose `idColumn` equals `id`. */
 async function readNumberedRooms(reader, projectId, idColumn, id) {
   const rooms = await selectRows(reader, "rooms", "projectId = ?", [projectId]);
-  const defects = await selectRows(reader, "defects", `${idColumn} = ? AND isDraft = 0`, [id]);
+  const defects = await selectContent(reader, "defects", `${idColumn} = ? AND isDraft = 0`, [id]);
   const photos = await groupByDefect(reader, "photos", defects, "takenAt, id");
   const visitResults = await groupByDefect(reader, "visitResults", defects, "id");
   return numberRooms(

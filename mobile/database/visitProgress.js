@@ -9,7 +9,7 @@ import { getVisit } from "./visits";
 async function listOutcomeGroups(reader, visit) {
   const groups = await reader.getAll(
     `SELECT defect.roomId, defect.status, defect.visitId, visitResult.result,
-       visitResult.id IS NOT NULL AS hasResult, count(*) AS defectCount
+       visitResult.defectId IS NOT NULL AS hasResult, count(*) AS defectCount
      FROM defects AS defect
      LEFT JOIN visitResults AS visitResult
        ON visitResult.defectId = defect.id AND visitResult.visitId = ? AND visitResult.deleted = 0

@@ -118,8 +118,9 @@ export const INITIAL_SCHEMA = [
     createdAt TEXT NOT NULL`,
   ),
   "CREATE INDEX defectsByRoom ON defects (roomId);",
-  // Covers the counts on project cards and room rows.
-  "CREATE INDEX defectCounts ON defects (projectId, deleted, isDraft, roomId, severity, status);",
+  // Covers the counts on project cards, room rows and a visit's tabs.
+  `CREATE INDEX defectCounts
+    ON defects (projectId, deleted, isDraft, roomId, severity, status, visitId, id);`,
 
   defineFileTable(
     "photos",
@@ -140,7 +141,7 @@ export const INITIAL_SCHEMA = [
     previousStatus TEXT NOT NULL,
     note TEXT NOT NULL`,
   ),
-  "CREATE INDEX visitResultsByDefect ON visitResults (defectId);",
+  "CREATE INDEX visitResultsByDefect ON visitResults (defectId, visitId, deleted, result);",
 
   defineFileTable("floorPlans", `${IMAGE_COLUMNS}, createdAt TEXT NOT NULL`),
 
